@@ -1,0 +1,47 @@
+import {
+  DefaultTheme,
+  type Theme as NavigationTheme,
+} from "@react-navigation/native";
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+
+import { type ColorScheme, PALETTES } from "./tokens";
+
+export function createPaperTheme(scheme: ColorScheme): MD3Theme {
+  const baseTheme = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+  const palette = PALETTES[scheme];
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      // Paper outlines a focused field in `primary`, where red would read as an error.
+      primary: palette.ink,
+      onPrimary: palette.page,
+      primaryContainer: palette.action,
+      onPrimaryContainer: palette.onAction,
+      background: palette.field,
+      surface: palette.card,
+      surfaceVariant: palette.line,
+      onSurface: palette.ink,
+      onSurfaceVariant: palette.muted,
+      outline: palette.outline,
+      error: palette.actionText,
+      backdrop: palette.backdrop,
+    },
+  };
+}
+
+export function createNavigationTheme(scheme: ColorScheme): NavigationTheme {
+  const palette = PALETTES[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === "dark",
+    colors: {
+      primary: palette.actionText,
+      background: palette.page,
+      card: palette.page,
+      text: palette.ink,
+      border: palette.line,
+      notification: palette.action,
+    },
+  };
+}
