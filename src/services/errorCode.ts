@@ -1,0 +1,6 @@
+/** Returns the `code` that Expo modules attach to their rejections. */
+export function getErrorCode(error: unknown): unknown {
+  return typeof error === "object" && error !== null && "code" in error
+    ? error.code
+    : undefined;
+}
