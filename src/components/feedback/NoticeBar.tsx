@@ -1,0 +1,56 @@
+import { useIsFocused } from "@react-navigation/native";
+import { memo, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { useAction } from "../../hooks/useAction";
+import { useFeedback } from "../../provider/feedback";
+import { Button } from "../buttons/Button";
+import { AppText } from "../typography/AppText";
+
+const NOTICE_TIMEOUT_MS = 6000;
+const UNDO_TIMEOUT_MS = 15_000;
+
+export const NoticeBar = memo(function NoticeBar() {
+  const { t } = useTranslation();
+  const { state, dismissNotice } = useFeedback();
+  const isFocused = useIsFocused();
+  const notice = useStore(state, (feedback) =>
+    isFocused ? feedback.notice : undefined,
+  );
+  const onUndo = notice?.onUndo;
+  const runAction = useAction();
+
+  useEffect(() => {
+    if (!notice) return;
+    const timeout = setTimeout(
+      dismissNotice,
+      notice.onUndo ? UNDO_TIMEOUT_MS : NOTICE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [notice, dismissNotice]);
+
+  return (
+    <View role="status">
+      {notice && (
+        <View className="my-1.5 min-h-12 flex-row items-center rounded-card bg-ink pl-4 pr-1">
+          <AppText
+            variant="secondary"
+            color="page"
+            className="flex-1 py-2 pr-2"
+          >
+            {notice.message}
+          </AppText>
+          {onUndo && (
+            <Button
+              variant="inverse"
+              label={t("common.undo")}
+              onPress={() => runAction(onUndo)}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,7 @@
+import { View, type ViewProps } from "react-native";
+
+export function Card({ className = "", ...viewProps }: ViewProps) {
+  return (
+    <View className={`rounded-card bg-card p-3 ${className}`} {...viewProps} />
+  );
+}

@@ -1,0 +1,35 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { View } from "react-native";
+
+import { GUTTER } from "../../theme/tokens";
+
+// FlashList's default keeps the first visible row in place, which hides rows inserted above it.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const getItemKey = (item: { id: string }) => item.id;
+
+interface RecordListProps<T> extends FlashListProps<T> {
+  bottomPadding?: number;
+}
+
+/** A virtualized list of readable width. */
+export function RecordList<T extends { id: string }>({
+  bottomPadding = GUTTER,
+  ...listProps
+}: RecordListProps<T>) {
+  return (
+    <View className="w-full max-w-content flex-1 self-center">
+      <FlashList
+        keyExtractor={getItemKey}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: bottomPadding,
+        }}
+        tabIndex={0}
+        {...listProps}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+
+import { exportBackup, type ExportDestination } from "../actions/backupExport";
+import { MAX_BACKUP_MEGABYTES } from "../domain/backup/exportFile";
+import { getFullName } from "../domain/students/studentQueries";
+import { useFeedback } from "../provider/feedback";
+import { useWorkspace } from "../provider/WorkspaceProvider";
+import { useAction } from "./useAction";
+import { useProgress } from "./useProgress";
+
+export function useBackupExport() {
+  const { t } = useTranslation();
+  const workspace = useWorkspace();
+  const { showNotice, showPrompt } = useFeedback();
+  const runAction = useAction("export");
+  const runWithProgress = useProgress();
+
+  async function confirmPhotoOmission(): Promise<boolean> {
+    const answer = await showPrompt({
+      title: t("backup.overLimitTitle"),
+      paragraphs: [
+        t("backup.overLimitMessage", { megabytes: MAX_BACKUP_MEGABYTES }),
+      ],
+      choices: [
+        { label: t("backup.omitPhotos"), value: "omit", variant: "primary" },
+      ],
+    });
+    return answer === "omit";
+  }
+
+  return (destination: ExportDestination) =>
+    runAction(async () => {
+      const result = await runWithProgress(t("backup.exporting"), () =>
+        exportBackup(workspace, { destination, confirmPhotoOmission }),
+      );
+      if (!result) return;
+      showNotice(t("backup.exportNotice", { fileName: result.fileName }));
+      if (result.missingPhotoOwners.length > 0) {
+        await showPrompt({
+          title: t("backup.missingPhotosTitle"),
+          paragraphs: [
+            t("backup.missingPhotos", {
+              names: result.missingPhotoOwners.map(getFullName).join(", "),
+            }),
+          ],
+        });
+      }
+    });
+}

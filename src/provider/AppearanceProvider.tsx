@@ -1,0 +1,71 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from "@react-native-vector-icons/material-design-icons";
+import { StatusBar } from "expo-status-bar";
+import { vars } from "nativewind";
+import { type ReactNode, useLayoutEffect, useMemo } from "react";
+import { useColorScheme, View } from "react-native";
+import { PaperProvider } from "react-native-paper";
+
+import type { ThemeMode } from "../domain/settings/preferences";
+import { createPaperTheme } from "../theme/libraryThemes";
+import { type ColorScheme, type Palette, PALETTES } from "../theme/tokens";
+import { createRequiredContext } from "./createRequiredContext";
+import { useServices } from "./servicesContext";
+
+const [SchemeContext, useScheme] =
+  createRequiredContext<ColorScheme>("SchemeContext");
+
+export { useScheme };
+
+export function usePalette(): Palette {
+  return PALETTES[useScheme()];
+}
+
+// Paper's default renderer puts the icon's glyph into accessible names.
+const PAPER_SETTINGS = {
+  icon: ({
+    name,
+    color,
+    size,
+  }: {
+    name: string;
+    color?: string;
+    size: number;
+  }) => (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name as MaterialDesignIconsIconName}
+      color={color}
+      size={size}
+    />
+  ),
+};
+
+export function AppearanceProvider({
+  mode,
+  children,
+}: {
+  mode: ThemeMode;
+  children: ReactNode;
+}) {
+  const { system } = useServices();
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = mode === "system" ? systemScheme : mode;
+  const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
+  const colorVariables = useMemo(() => vars(PALETTES[scheme]), [scheme]);
+
+  useLayoutEffect(() => system.applyThemeMode(mode), [system, mode]);
+
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <View className="flex-1" style={colorVariables}>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          {children}
+        </PaperProvider>
+      </View>
+    </SchemeContext>
+  );
+}
