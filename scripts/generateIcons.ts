@@ -24,7 +24,7 @@ const VARIANTS = [
     size: 512,
     css: `svg { scale: 0.8; overflow: visible } #slate { stroke: ${PALETTES.dark.line} }`,
   },
-  { fileName: "../dev/favicon.png", size: 64, css: "" },
+  { fileName: "favicon.png", size: 64, css: "" },
 ];
 
 async function generateIcons(): Promise<void> {
