@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Portal, ProgressBar } from "react-native-paper";
 import { useStore } from "zustand";
 
+import { useCooldown } from "../../hooks/useCooldown";
 import { useReducedMotion } from "../../hooks/useReducedMotion";
 import {
   type PendingPrompt,
