@@ -9,7 +9,12 @@ const SPACING_STEPS = [
 ];
 
 export default {
-  content: [path.join(__dirname, "src/**/*.{ts,tsx}")],
+  content: [
+    path.join(
+      __dirname,
+      "src/{components,provider,routes,screens,services}/**/*.{ts,tsx}",
+    ),
+  ],
   darkMode: "class",
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type declaration is not a module
   presets: [require("nativewind/preset") as Config],

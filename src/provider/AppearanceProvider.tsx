@@ -1,7 +1,3 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from "@react-native-vector-icons/material-design-icons";
 import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
 import { type ReactNode, useLayoutEffect, useMemo } from "react";
@@ -23,26 +19,6 @@ export function usePalette(): Palette {
   return PALETTES[useScheme()];
 }
 
-// Paper's default renderer puts the icon's glyph into accessible names.
-const PAPER_SETTINGS = {
-  icon: ({
-    name,
-    color,
-    size,
-  }: {
-    name: string;
-    color?: string;
-    size: number;
-  }) => (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name as MaterialDesignIconsIconName}
-      color={color}
-      size={size}
-    />
-  ),
-};
-
 export function AppearanceProvider({
   mode,
   children,
@@ -62,9 +38,7 @@ export function AppearanceProvider({
     <SchemeContext value={scheme}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <View className="flex-1" style={colorVariables}>
-        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-          {children}
-        </PaperProvider>
+        <PaperProvider theme={paperTheme}>{children}</PaperProvider>
       </View>
     </SchemeContext>
   );

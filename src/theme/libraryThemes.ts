@@ -16,8 +16,6 @@ export function createPaperTheme(scheme: ColorScheme): MD3Theme {
       // Paper outlines a focused field in `primary`, where red would read as an error.
       primary: palette.ink,
       onPrimary: palette.page,
-      primaryContainer: palette.action,
-      onPrimaryContainer: palette.onAction,
       background: palette.field,
       surface: palette.card,
       surfaceVariant: palette.line,

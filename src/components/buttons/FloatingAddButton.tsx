@@ -1,7 +1,6 @@
-import { View } from "react-native";
-import { FAB } from "react-native-paper";
-
-import { usePressTracking } from "../../hooks/usePressTracking";
+import { usePalette } from "../../provider/AppearanceProvider";
+import { Icon } from "../icons/Icon";
+import { Touchable } from "./Touchable";
 
 /** Bottom padding that lets a list scroll clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 88;
@@ -13,15 +12,15 @@ export function FloatingAddButton({
   label: string;
   onPress: () => void;
 }) {
-  const pressProps = usePressTracking(onPress);
+  const palette = usePalette();
   return (
-    <View className="absolute bottom-4 right-4">
-      <FAB
-        icon="plus"
-        accessibilityLabel={label}
-        animated={false}
-        {...pressProps}
-      />
-    </View>
+    <Touchable
+      aria-label={label}
+      className="absolute bottom-4 right-4 h-14 w-14 items-center justify-center rounded-[16px] bg-action"
+      style={{ boxShadow: `0 2px 6px -1px ${palette.backdrop}` }}
+      onPress={onPress}
+    >
+      <Icon name="plus" color="onAction" />
+    </Touchable>
   );
 }

@@ -30,6 +30,11 @@ export function createAmountFormatter(
       .replace(/(\d)(\D)(?=\d)/g, replaceSeparator);
 }
 
+/** Returns the decimal separator that the region uses with ASCII digits. */
+export function getPlainDecimalSeparator(region: Region): string {
+  return region.decimalSeparator === "," ? "," : ".";
+}
+
 /** Formats minor units as an ungrouped number, for an input or a spreadsheet cell. */
 export function formatPlainAmount(
   amount: number,
@@ -39,5 +44,5 @@ export function formatPlainAmount(
   const text = toMajorUnits(amount, currency).toFixed(
     getFractionDigits(currency),
   );
-  return region.decimalSeparator === "," ? text.replace(".", ",") : text;
+  return text.replace(".", getPlainDecimalSeparator(region));
 }

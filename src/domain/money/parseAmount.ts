@@ -2,6 +2,10 @@ import type { Region } from "../locale/region";
 import { normalizeNumericText } from "../locale/text";
 import type { AmountErrorCode } from "../records/validationCode";
 import { getFractionDigits, getMaxAmount } from "./currencies";
+import {
+  createAmountFormatter,
+  getPlainDecimalSeparator,
+} from "./formatAmount";
 
 export type AmountResult =
   | { amount: number; error?: undefined }
@@ -70,29 +74,39 @@ function splitDecimal(
     : undefined;
 }
 
-function parseDecimal(
-  text: string,
-  region: Region,
-): DecimalParts | AmountErrorCode {
-  const ARABIC_DECIMAL_SEPARATOR = "\u066b";
-  if (text.includes(ARABIC_DECIMAL_SEPARATOR)) {
-    return splitDecimal(text, ARABIC_DECIMAL_SEPARATOR) ?? "amountInvalid";
-  }
-  const withPoint = splitDecimal(text, ".");
-  const withComma = splitDecimal(text, ",");
-  const separator = /[.,]/.exec(text)?.[0];
-  if (!withPoint || !withComma || !separator) {
-    return withPoint ?? withComma ?? "amountInvalid";
-  }
+/** Returns no reading for malformed `text`, and two only if the region does not decide between them. */
+function listReadings(text: string, region: Region): DecimalParts[] {
+  const separator = /[.,\u066b]/.exec(text)?.[0];
+  const asDecimal = splitDecimal(text, separator ?? ".");
+  const asGrouped =
+    separator && splitDecimal(text, separator === "." ? "," : ".");
+  if (!asGrouped) return asDecimal ? [asDecimal] : [];
+  if (!asDecimal) return [asGrouped];
 
-  // Only a form such as "1,234" has two readings; the region chooses between them.
-  const [asDecimal, asGrouped] =
-    separator === "." ? [withPoint, withComma] : [withComma, withPoint];
-  if (separator === region.decimalSeparator) return asDecimal;
-  if (separator === region.groupingSeparator) return asGrouped;
-  const isLatinFormOfDecimal =
-    separator === "." && region.decimalSeparator === ARABIC_DECIMAL_SEPARATOR;
-  return isLatinFormOfDecimal ? asDecimal : "amountAmbiguous";
+  // Only a form such as "1,234" gets here.
+  if (separator === getPlainDecimalSeparator(region)) return [asDecimal];
+  return separator === region.groupingSeparator
+    ? [asGrouped]
+    : [asDecimal, asGrouped];
+}
+
+function toMinorUnits(
+  { integer, fraction }: DecimalParts,
+  currency: string,
+): AmountResult {
+  // Excess zeros are harmless, except in "40.000", which may be meant as 40,000.
+  const digitCount = getFractionDigits(currency);
+  const excessDigits = fraction.slice(digitCount);
+  const mayBeGrouped = excessDigits !== "" && fraction.length === 3;
+  if (/[1-9]/.test(excessDigits) || mayBeGrouped)
+    return { error: "amountTooPrecise" };
+
+  const amount = Number(
+    integer + fraction.slice(0, digitCount).padEnd(digitCount, "0"),
+  );
+  return amount > getMaxAmount(currency)
+    ? { error: "amountTooLarge" }
+    : { amount };
 }
 
 /** Parses typed `text` into minor units of `currency`. */
@@ -101,30 +115,24 @@ export function parseAmount(
   currency: string,
   region: Region,
 ): AmountResult {
-  const number = removeCurrencySign(
-    normalizeNumericText(text),
-    currency,
-    region,
-  )
+  const normalizedText = normalizeNumericText(text);
+  const numberText = removeCurrencySign(normalizedText, currency, region)
     .replace(/['’\u066c]/g, " ")
     // "40,-" and "40.–" denote a whole amount.
     .replace(/[.,]-+$/, "");
-  if (number.startsWith("-")) return { error: "amountNegative" };
+  if (numberText.startsWith("-")) return { error: "amountNegative" };
 
-  const parts = parseDecimal(number, region);
-  if (typeof parts === "string") return { error: parts };
-
-  // Excess zeros are harmless, except in "40.000", which may be meant as 40,000.
-  const digitCount = getFractionDigits(currency);
-  const excessDigits = parts.fraction.slice(digitCount);
-  const mayBeGrouped = excessDigits !== "" && parts.fraction.length === 3;
-  if (/[1-9]/.test(excessDigits) || mayBeGrouped)
-    return { error: "amountTooPrecise" };
-
-  const amount = Number(
-    parts.integer + parts.fraction.slice(0, digitCount).padEnd(digitCount, "0"),
+  const results = listReadings(numberText, region).map((parts) =>
+    toMinorUnits(parts, currency),
   );
-  return amount > getMaxAmount(currency)
-    ? { error: "amountTooLarge" }
-    : { amount };
+  if (results.length < 2) return results[0] ?? { error: "amountInvalid" };
+
+  // Some regions, such as de-AT, write money with other separators than numbers.
+  const formatAmount = createAmountFormatter(currency, region);
+  const displayedResult = results.find(
+    ({ amount }) =>
+      amount !== undefined &&
+      normalizeNumericText(formatAmount(amount)) === normalizedText,
+  );
+  return displayedResult ?? { error: "amountAmbiguous" };
 }
