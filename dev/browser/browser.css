@@ -2,7 +2,7 @@
 [data-testid="navigator"]
   [aria-hidden="true"]
   :is([data-testid="screen"], [role="tablist"]) {
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* A dialog's title takes focus for screen readers only. */
@@ -17,6 +17,8 @@
   width: 100%;
   height: 100%;
   margin: 0;
+  padding: 0;
+  border: 0;
   opacity: 0;
   cursor: pointer;
 }
@@ -31,17 +33,19 @@
 }
 
 .message-draft {
+  box-sizing: border-box;
   width: min(100%, 480px);
   max-width: none;
   margin: auto auto 0;
   padding: 20px;
+  border: 0;
   border-radius: 12px 12px 0 0;
   font-family: Roboto, system-ui, sans-serif;
 }
 
 .message-draft h2 {
+  margin: 0;
   font-size: 1.25rem;
-  font-weight: bold;
 }
 
 .message-draft dt {
@@ -50,12 +54,17 @@
 }
 
 .message-draft dd {
+  margin: 0;
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
 
 .message-draft :is(a, button) {
+  box-sizing: border-box;
   display: block;
+  background: none;
+  color: inherit;
+  font: inherit;
   width: 100%;
   margin-top: 12px;
   padding: 12px;
@@ -67,5 +76,6 @@
 .lock-message {
   margin: auto;
   padding: 24px;
+  font-family: Roboto, system-ui, sans-serif;
   text-align: center;
 }

@@ -2,10 +2,10 @@ import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
 import { type ReactNode, useLayoutEffect, useMemo } from "react";
 import { useColorScheme, View } from "react-native";
-import { PaperProvider } from "react-native-paper";
+import { type MD3Theme, PaperProvider, useTheme } from "react-native-paper";
 
 import type { ThemeMode } from "../domain/settings/preferences";
-import { createPaperTheme } from "../theme/libraryThemes";
+import { createPaperOverrides } from "../theme/libraryThemes";
 import { type ColorScheme, type Palette, PALETTES } from "../theme/tokens";
 import { createRequiredContext } from "./createRequiredContext";
 import { useServices } from "./servicesContext";
@@ -29,7 +29,10 @@ export function AppearanceProvider({
   const { system } = useServices();
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = mode === "system" ? systemScheme : mode;
-  const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);
+  // Importing Paper's base themes would bundle all of Paper; useTheme merges onto the default one.
+  const paperTheme = useTheme<MD3Theme>(
+    useMemo(() => createPaperOverrides(scheme), [scheme]),
+  );
   const colorVariables = useMemo(() => vars(PALETTES[scheme]), [scheme]);
 
   useLayoutEffect(() => system.applyThemeMode(mode), [system, mode]);

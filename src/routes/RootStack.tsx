@@ -31,6 +31,7 @@ import { TourScreen } from "../screens/tour/TourScreen";
 import { createNavigationTheme } from "../theme/libraryThemes";
 import { MainTabs } from "./MainTabs";
 import { renderScreenLayout } from "./renderScreenLayout";
+import { useLibraryPreload } from "./useLibraryPreload";
 
 const Stack = createStackNavigator<StackParams>();
 
@@ -41,6 +42,7 @@ export function RootStack() {
   const navigationRef = useNavigationContainerRef<StackParams>();
   const runAction = useAction("photo");
   const theme = useMemo(() => createNavigationTheme(scheme), [scheme]);
+  useLibraryPreload();
 
   async function resumeStudentDraft() {
     const draft = await recoverStudentDraft(workspace);

@@ -1,7 +1,6 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { Keyboard, Platform, Pressable } from "react-native";
 
@@ -31,7 +30,7 @@ export function NativeDatePicker({
     value:
       mode === "date"
         ? parseLocalDate(pickerValue)
-        : parseISO(`${TIME_REFERENCE_DATE}T${pickerValue}`),
+        : parseLocalDate(TIME_REFERENCE_DATE, pickerValue),
     onValueChange: (_event: unknown, instant: Date) =>
       onChange(toLocalDateTime(instant)[mode]),
   };

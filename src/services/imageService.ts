@@ -1,27 +1,34 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import * as ImagePicker from "expo-image-picker";
+import {
+  getPendingResultAsync,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
 
 import type { ImagePickResult, ImageService } from "../interfaces/services";
 import { getErrorCode } from "./errorCode";
 
 const JPEG_QUALITY = 0.8;
 
-const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+const PICKER_OPTIONS: ImagePickerOptions = {
   mediaTypes: ["images"],
   allowsEditing: true,
   aspect: [1, 1],
 };
 
-function toPickResult(result: ImagePicker.ImagePickerResult): ImagePickResult {
+function toPickResult(result: ImagePickerResult): ImagePickResult {
   const uri = result.assets?.[0]?.uri;
   return uri ? { status: "picked", uri } : { status: "cancelled" };
 }
 
 async function launchCamera(): Promise<ImagePickResult> {
-  const permission = await ImagePicker.requestCameraPermissionsAsync();
+  const permission = await requestCameraPermissionsAsync();
   if (!permission.granted) return { status: "denied" };
   try {
-    return toPickResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    return toPickResult(await launchCameraAsync(PICKER_OPTIONS));
   } catch (error) {
     // Android 7 to 9 also prompts for the storage permission at launch.
     if (getErrorCode(error) === "ERR_USER_REJECTED_PERMISSIONS")
@@ -34,13 +41,11 @@ export const imageService: ImageService = {
   async pickImage(source) {
     if (source === "camera") return launchCamera();
     // The system's photo picker needs no permission.
-    return toPickResult(
-      await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS),
-    );
+    return toPickResult(await launchImageLibraryAsync(PICKER_OPTIONS));
   },
 
   async takePendingImage() {
-    const result = await ImagePicker.getPendingResultAsync();
+    const result = await getPendingResultAsync();
     return result && "assets" in result
       ? toPickResult(result)
       : { status: "cancelled" };

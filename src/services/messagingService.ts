@@ -1,13 +1,19 @@
-import * as MailComposer from "expo-mail-composer";
-import * as SMS from "expo-sms";
+import {
+  composeAsync,
+  isAvailableAsync as isMailAvailableAsync,
+} from "expo-mail-composer";
+import {
+  isAvailableAsync as isSmsAvailableAsync,
+  sendSMSAsync,
+} from "expo-sms";
 import { Linking, Platform } from "react-native";
 
 import type { MessagingService } from "../interfaces/services";
 
 export const messagingService: MessagingService = {
   async composeEmail({ to, bcc, subject, body }) {
-    if (!(await MailComposer.isAvailableAsync())) return "unavailable";
-    await MailComposer.composeAsync({
+    if (!(await isMailAvailableAsync())) return "unavailable";
+    await composeAsync({
       recipients: to,
       bccRecipients: bcc,
       subject,
@@ -17,9 +23,9 @@ export const messagingService: MessagingService = {
   },
 
   async composeSms(phoneNumbers, body) {
-    if (!(await SMS.isAvailableAsync())) return "unavailable";
+    if (!(await isSmsAvailableAsync())) return "unavailable";
     try {
-      await SMS.sendSMSAsync(phoneNumbers, body);
+      await sendSMSAsync(phoneNumbers, body);
     } catch (error) {
       // Android's availability check covers only the hardware; without an SMS app the call rejects.
       if (Platform.OS === "android") return "unavailable";

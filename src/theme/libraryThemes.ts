@@ -2,17 +2,14 @@ import {
   DefaultTheme,
   type Theme as NavigationTheme,
 } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 
 import { type ColorScheme, PALETTES } from "./tokens";
 
-export function createPaperTheme(scheme: ColorScheme): MD3Theme {
-  const baseTheme = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+export function createPaperOverrides(scheme: ColorScheme) {
   const palette = PALETTES[scheme];
   return {
-    ...baseTheme,
+    dark: scheme === "dark",
     colors: {
-      ...baseTheme.colors,
       // Paper outlines a focused field in `primary`, where red would read as an error.
       primary: palette.ink,
       onPrimary: palette.page,

@@ -21,4 +21,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
 
+// React Native provides these globals; its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);
+
 afterEach(() => jest.clearAllMocks());

@@ -4,6 +4,7 @@ import { TouchableRipple } from "react-native-paper";
 import { usePressTracking } from "../../hooks/usePressTracking";
 import { Icon, type IconName } from "../icons/Icon";
 import { AppText, type TextColor } from "../typography/AppText";
+import { memoizeControl } from "./memoizeControl";
 
 const VARIANTS = {
   primary: { className: "border border-action bg-action", color: "onAction" },
@@ -31,7 +32,7 @@ interface ButtonProps {
 }
 
 /** Built on Paper's ripple, because Paper's Button truncates a label that needs two lines. */
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   variant = "secondary",
@@ -65,4 +66,4 @@ export function Button({
       </TouchableRipple>
     </View>
   );
-}
+});

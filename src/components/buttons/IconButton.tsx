@@ -3,6 +3,7 @@ import { TouchableRipple } from "react-native-paper";
 import { usePressTracking } from "../../hooks/usePressTracking";
 import { MIN_TOUCH_TARGET } from "../../theme/tokens";
 import { Icon, type IconName } from "../icons/Icon";
+import { memoizeControl } from "./memoizeControl";
 
 const BUTTON_STYLE = {
   width: MIN_TOUCH_TARGET,
@@ -19,7 +20,7 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   onPress,
@@ -38,4 +39,4 @@ export function IconButton({
       <Icon name={icon} color={disabled ? "line" : "ink"} />
     </TouchableRipple>
   );
-}
+});

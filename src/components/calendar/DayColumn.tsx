@@ -66,12 +66,12 @@ export function DayColumn({
             // Keyed by index, so that a change of week updates the mounted blocks.
             <SessionBlock
               key={index}
-              session={session}
+              status={session.status}
               top={top + BLOCK_GAP / 2}
               height={getMinuteOffset(axis, endMinute) - top - BLOCK_GAP}
               left={laneIndex * laneWidth + BLOCK_GAP}
               width={laneWidth - BLOCK_GAP}
-              onPress={onSessionPress}
+              onPress={() => onSessionPress(session)}
               {...getBlockLabels(session)}
             />
           );

@@ -38,6 +38,7 @@ export function WeekGrid({ timetable, onSwipe, ...handlers }: WeekGridProps) {
   const viewportWidth = useContentWidth();
   const today = useToday();
   const [{ handleScroll, headingStyle }] = useState(createHeadingSync);
+  const [hasLayout, setHasLayout] = useState(false);
   const columnsRef = useRef<ScrollView>(null);
 
   const { gutterWidth, columnWidths, scrollsHorizontally, ...axis } =
@@ -56,9 +57,10 @@ export function WeekGrid({ timetable, onSwipe, ...handlers }: WeekGridProps) {
   const initialScrollX = includesToday
     ? Math.max(0, todayRight - viewportWidth)
     : 0;
-  const scrollToInitialColumn = () =>
-    columnsRef.current?.scrollTo({ x: initialScrollX, animated: false });
-  useEffect(scrollToInitialColumn, [initialScrollX]);
+  useEffect(() => {
+    if (hasLayout)
+      columnsRef.current?.scrollTo({ x: initialScrollX, animated: false });
+  }, [hasLayout, initialScrollX]);
 
   return (
     <View className="flex-1">
@@ -94,7 +96,7 @@ export function WeekGrid({ timetable, onSwipe, ...handlers }: WeekGridProps) {
             bounces={false}
             scrollEventThrottle={16}
             onScroll={handleScroll}
-            onLayout={scrollToInitialColumn}
+            onContentSizeChange={() => setHasLayout(true)}
           >
             <View className="flex-row" style={{ height: getGridHeight(axis) }}>
               <ElapsedShading columns={columns} axis={axis} />

@@ -6,6 +6,9 @@ import { GUTTER } from "../../theme/tokens";
 // FlashList's default keeps the first visible row in place, which hides rows inserted above it.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** Rows within this distance of the viewport are rendered ahead. */
+const DRAW_DISTANCE = 200;
+
 const getItemKey = (item: { id: string }) => item.id;
 
 interface RecordListProps<T> extends FlashListProps<T> {
@@ -21,6 +24,7 @@ export function RecordList<T extends { id: string }>({
     <View className="w-full max-w-content flex-1 self-center">
       <FlashList
         keyExtractor={getItemKey}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{

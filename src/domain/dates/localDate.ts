@@ -1,7 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 
 /** A wall-clock reading: `date` is YYYY-MM-DD and `time` is HH:mm. */
 export interface LocalDateTime {
@@ -13,9 +12,10 @@ export const DAYS_PER_WEEK = 7;
 export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
 
-/** Returns local noon of `date`, which no daylight-saving change moves to another day. */
-export function parseLocalDate(date: string): Date {
-  return parseISO(`${date}T12:00`);
+/** `time` defaults to noon, which no daylight-saving change moves to another day. */
+export function parseLocalDate(date: string, time = "12:00"): Date {
+  const [year = NaN, month = NaN, day = NaN] = date.split("-").map(Number);
+  return new Date(year, month - 1, day, 0, toMinutes(time));
 }
 
 export function toLocalDate(instant: Date): string {

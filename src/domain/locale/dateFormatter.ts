@@ -27,6 +27,8 @@ const TIME_STYLES = {
 
 const STYLES = { ...DATE_STYLES, ...TIME_STYLES };
 
+const MAX_CACHED_TEXTS = 500;
+
 export interface DateFormatter {
   formatDate: (date: string, style?: keyof typeof DATE_STYLES) => string;
   formatTime: (time: string, style?: keyof typeof TIME_STYLES) => string;
@@ -65,9 +67,24 @@ export function createDateFormatter(
     return formatter.format(new Date(`${date}T${time}:00Z`));
   }
 
+  // Each Intl call crosses into Java on Android, and a list repeats the same few values.
+  const textCache = new Map<string, string>();
+
+  function formatCached(
+    date: string,
+    time: string,
+    style: keyof typeof STYLES,
+  ): string {
+    const key = date + time + style;
+    const text = textCache.get(key) ?? formatDateTime(date, time, style);
+    if (textCache.size >= MAX_CACHED_TEXTS) textCache.clear();
+    textCache.set(key, text);
+    return text;
+  }
+
   return {
-    formatDate: (date, style = "date") => formatDateTime(date, "12:00", style),
+    formatDate: (date, style = "date") => formatCached(date, "12:00", style),
     formatTime: (time, style = "time") =>
-      formatDateTime("2000-01-01", time, style),
+      formatCached("2000-01-01", time, style),
   };
 }

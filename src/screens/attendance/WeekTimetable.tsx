@@ -1,4 +1,4 @@
-import { memo, useCallback } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { WeekGrid } from "../../components/calendar/WeekGrid";
@@ -29,17 +29,12 @@ export const WeekTimetable = memo(function WeekTimetable({
   const navigation = useAppNavigation();
   const { formatDate, formatTime } = useLocale();
   const sessions = listInRange(records.sessions, cursor.week);
-
-  const editSession = useCallback(
-    (session: Session) =>
-      navigation.navigate("SessionEdit", { sessionKey: session }),
-    [navigation],
-  );
+  const statusLabels = useMemo(() => t("status", { returnObjects: true }), [t]);
 
   function getBlockLabels(session: Session) {
     const student = getStudent(records, session.studentId);
     const time = formatTime(session.startTime);
-    const status = t(`status.${session.status}`).toLowerCase();
+    const status = statusLabels[session.status].toLowerCase();
     return {
       name: getShortName(student),
       time: CLOCK_DIGITS.exec(time)?.[0] ?? time,
@@ -57,7 +52,9 @@ export const WeekTimetable = memo(function WeekTimetable({
       <WeekGrid
         timetable={buildTimetable(cursor.visibleDates, sessions)}
         getBlockLabels={getBlockLabels}
-        onSessionPress={editSession}
+        onSessionPress={(session) =>
+          navigation.navigate("SessionEdit", { sessionKey: session })
+        }
         onSlotPress={(date, startTime) =>
           navigation.navigate("SessionEdit", { date, startTime })
         }
