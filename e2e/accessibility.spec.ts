@@ -1,72 +1,68 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
 import { buildThreeStudents } from "../test/builders";
-import { expect, test } from "./support/fixtures";
 import {
+  listAxeViolations,
   listClippedTexts,
   listSmallTouchTargets,
-} from "./support/layoutChecks";
+} from "./support/audits";
+import { expect, test } from "./support/fixtures";
 import { runScreenFlow, SCREEN_FLOWS } from "./support/screenCatalog";
 
-async function listAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
-    .setLegacyMode()
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-  );
-}
+const AUDITS = [
+  {
+    name: "no WCAG 2.1 A or AA violation in the light theme",
+    listProblems: listAxeViolations,
+    options: { colorScheme: "light" },
+  },
+  {
+    name: "no WCAG 2.1 A or AA violation in the dark theme",
+    listProblems: listAxeViolations,
+    options: { colorScheme: "dark" },
+  },
+  { name: "no touch target under 48 dp", listProblems: listSmallTouchTargets },
+  {
+    name: "no clipped text at 200% text size",
+    listProblems: listClippedTexts,
+    fontSize: "200%",
+  },
+  {
+    name: "no clipped text in German at 320 wide",
+    listProblems: listClippedTexts,
+    language: "de",
+    options: { locale: "de-DE", viewport: { width: 320, height: 640 } },
+  },
+];
 
-for (const [flowName, visitScreens] of Object.entries(SCREEN_FLOWS)) {
-  test.describe(flowName, () => {
+for (const {
+  name,
+  listProblems,
+  options,
+  language = "en",
+  fontSize = "100%",
+} of AUDITS) {
+  test.describe(name, () => {
+    test.use({ contextOptions: { reducedMotion: "reduce" }, ...options });
     test.slow();
 
-    for (const colorScheme of ["light", "dark"]) {
-      test(`has no WCAG 2.1 A or AA violation in the ${colorScheme} theme`, async ({
-        createApp,
-        page,
-      }) => {
-        await page.emulateMedia({ colorScheme, reducedMotion: "reduce" });
+    for (const [flowName, visitScreens] of Object.entries(SCREEN_FLOWS)) {
+      test(flowName, async ({ createApp, page }) => {
+        await page.addInitScript(
+          (size) =>
+            addEventListener(
+              "DOMContentLoaded",
+              () => (document.documentElement.style.fontSize = size),
+            ),
+          fontSize,
+        );
         await runScreenFlow(
           visitScreens,
           createApp(page),
-          "en",
+          language,
           async (screenName) => {
-            expect.soft(await listAxeViolations(page), screenName).toEqual([]);
+            expect.soft(await listProblems(page), screenName).toEqual([]);
           },
         );
       });
     }
-
-    test("has touch targets of at least 48 dp", async ({ createApp, page }) => {
-      await runScreenFlow(
-        visitScreens,
-        createApp(page),
-        "en",
-        async (screenName) => {
-          expect
-            .soft(await listSmallTouchTargets(page), screenName)
-            .toEqual([]);
-        },
-      );
-    });
-
-    test.describe("in German at 320 wide", () => {
-      test.use({ locale: "de-DE", viewport: { width: 320, height: 640 } });
-
-      test("has no clipped text", async ({ createApp, page }) => {
-        await page.emulateMedia({ reducedMotion: "reduce" });
-        await runScreenFlow(
-          visitScreens,
-          createApp(page),
-          "de",
-          async (screenName) => {
-            expect.soft(await listClippedTexts(page), screenName).toEqual([]);
-          },
-        );
-      });
-    });
   });
 }
 

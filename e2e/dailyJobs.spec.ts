@@ -99,3 +99,16 @@ test("a student in credit shows how many sessions it covers", async ({
     "Covers the next 2 sessions",
   );
 });
+
+test("on a short screen, the payment button stays clear of the notice", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 520 });
+  await openDay(app, { sessions: [buildSession({ date: "2027-03-10" })] });
+  await app.selectOption("Attended");
+  await expect(app.getButton("Record $40.00 cash")).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(app.getButton("Undo")).toBeInViewport({ ratio: 1 });
+});

@@ -72,7 +72,7 @@ test.describe("a deleted student's safety copy", () => {
     await expect(app.getText("No students yet")).toBeVisible();
     await app.openMoreItem("Safety copies");
     await app.tapButton(
-      /^Before deleting a student Mar 10, 2027.*1 student · 1 session · 1 payment/,
+      /^Before deleting a student Mar 10, 2027.*1\sstudent · 1\ssession · 1\spayment/,
     );
   });
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { deliverBackup, prepareBackup } from "../src/actions/backupExport";
 import { storeBackup } from "../src/actions/backupImport";
 import { openWorkspace } from "../src/actions/workspace";
 import { toDataset } from "../src/domain/records/records";
@@ -80,6 +81,12 @@ export async function readSnapshot(workspace) {
       ((await workspace.photos.readBase64(photoPath)) ?? "missing"),
   }));
   return { ...dataset, students: await Promise.all(students) };
+}
+
+export async function shareBackup(workspace, confirmPhotoOmission) {
+  const backup = await prepareBackup(workspace, confirmPhotoOmission);
+  await deliverBackup(workspace, backup.bytes, "shareSheet");
+  return backup;
 }
 
 export function readSharedFile(services) {

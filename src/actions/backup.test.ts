@@ -19,14 +19,13 @@ import {
   readSharedFile,
   readSnapshot,
   reopenWorkspace,
+  shareBackup,
 } from "../../test/workspaceSupport";
 import { MAX_BACKUP_BYTES } from "../domain/backup/exportFile";
-import { exportBackup } from "./backupExport";
+import { deliverBackup, prepareBackup } from "./backupExport";
 import { importBackup, pickBackupFile } from "./backupImport";
 
 const NOOR_PHOTO = { studentId: "noor", base64Jpeg: PHOTO_BASE64 };
-const shareBackup = (workspace, confirmPhotoOmission) =>
-  exportBackup(workspace, { destination: "shareSheet", confirmPhotoOmission });
 
 describe("export", () => {
   test("names the file in local time", async () => {
@@ -75,7 +74,7 @@ describe("export", () => {
   test("records no export date if the directory picker is cancelled", async () => {
     const workspace = await openSeededWorkspace();
     workspace.services.sharing.saveToDirectory = async () => "cancelled";
-    await exportBackup(workspace, { destination: "directory" });
+    await deliverBackup(workspace, Buffer.from("{}"), "directory");
     expect(
       workspace.state.getState().preferences.lastExportDate,
     ).toBeUndefined();
@@ -99,9 +98,10 @@ describe("export", () => {
       ]);
     });
 
-    test("writes nothing if the user declines", async () => {
-      await shareBackup(await openOversizedWorkspace(), async () => false);
-      expect(listFilePaths("cache/")).toEqual([]);
+    test("prepares no backup if the user declines", async () => {
+      expect(
+        await prepareBackup(await openOversizedWorkspace(), async () => false),
+      ).toBeUndefined();
     });
   });
 });

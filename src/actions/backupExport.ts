@@ -15,17 +15,6 @@ import type { Workspace } from "./workspace";
 
 export type ExportDestination = "shareSheet" | "directory";
 
-interface ExportOptions {
-  destination: ExportDestination;
-  /** Called only if the full backup exceeds MAX_BACKUP_BYTES. */
-  confirmPhotoOmission: () => Promise<boolean>;
-}
-
-interface ExportResult {
-  fileName: string;
-  missingPhotoOwners: Student[];
-}
-
 function buildBackup(
   workspace: Workspace,
   includesPhoto: (student: Student) => boolean,
@@ -43,29 +32,40 @@ function buildBackup(
   });
 }
 
-/** Resolves to undefined if the user cancelled. Never writes a file that import would refuse for its size. */
-export async function exportBackup(
+/**
+ * Encodes a backup that import will not refuse for its size. If the full one
+ * is too large, calls `confirmPhotoOmission` and resolves to undefined on "no".
+ */
+export async function prepareBackup(
   workspace: Workspace,
-  options: ExportOptions,
-): Promise<ExportResult | undefined> {
-  const { services } = workspace;
-  let backup = await buildBackup(workspace, () => true);
-  if (backup.bytes.length > MAX_BACKUP_BYTES) {
-    if (!(await options.confirmPhotoOmission())) return undefined;
-    backup = await buildBackup(
-      workspace,
-      (student) => student.status === "active",
-    );
-    if (backup.bytes.length > MAX_BACKUP_BYTES)
-      throw new RefusalError("exportTooLarge");
-  }
+  confirmPhotoOmission: () => Promise<boolean>,
+) {
+  const fullBackup = await buildBackup(workspace, () => true);
+  if (fullBackup.bytes.length <= MAX_BACKUP_BYTES) return fullBackup;
+  if (!(await confirmPhotoOmission())) return undefined;
 
+  const reducedBackup = await buildBackup(
+    workspace,
+    (student) => student.status === "active",
+  );
+  if (reducedBackup.bytes.length > MAX_BACKUP_BYTES)
+    throw new RefusalError("exportTooLarge");
+  return reducedBackup;
+}
+
+/** Resolves to the file's name, or undefined if the user cancelled the directory picker. */
+export async function deliverBackup(
+  workspace: Workspace,
+  bytes: Uint8Array,
+  destination: ExportDestination,
+): Promise<string | undefined> {
+  const { services } = workspace;
   const now = toLocalDateTime(services.system.getNow());
   const file = { name: getBackupFileName(now), mimeType: "application/json" };
-  if (options.destination === "shareSheet") {
-    await shareBytes(services, backup.bytes, file);
+  if (destination === "shareSheet") {
+    await shareBytes(services, bytes, file);
   } else if (
-    (await services.sharing.saveToDirectory?.(backup.bytes, file)) !== "saved"
+    (await services.sharing.saveToDirectory?.(bytes, file)) !== "saved"
   ) {
     return undefined;
   }
@@ -76,5 +76,5 @@ export async function exportBackup(
       unexportedSince: undefined,
     }),
   );
-  return { fileName: file.name, missingPhotoOwners: backup.missingPhotoOwners };
+  return file.name;
 }

@@ -1,6 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { exportBackup, type ExportDestination } from "../actions/backupExport";
+import {
+  deliverBackup,
+  type ExportDestination,
+  prepareBackup,
+} from "../actions/backupExport";
 import { MAX_BACKUP_MEGABYTES } from "../domain/backup/exportFile";
 import { getFullName } from "../domain/students/studentQueries";
 import { useFeedback } from "../provider/feedback";
@@ -30,17 +34,23 @@ export function useBackupExport() {
 
   return (destination: ExportDestination) =>
     runAction(async () => {
-      const result = await runWithProgress(t("backup.exporting"), () =>
-        exportBackup(workspace, { destination, confirmPhotoOmission }),
+      const backup = await runWithProgress(t("backup.exporting"), () =>
+        prepareBackup(workspace, confirmPhotoOmission),
       );
-      if (!result) return;
-      showNotice(t("backup.exportNotice", { fileName: result.fileName }));
-      if (result.missingPhotoOwners.length > 0) {
+      if (!backup) return;
+      const fileName = await deliverBackup(
+        workspace,
+        backup.bytes,
+        destination,
+      );
+      if (!fileName) return;
+      showNotice(t("backup.exportNotice", { fileName }));
+      if (backup.missingPhotoOwners.length > 0) {
         await showPrompt({
           title: t("backup.missingPhotosTitle"),
           paragraphs: [
             t("backup.missingPhotos", {
-              names: result.missingPhotoOwners.map(getFullName).join(", "),
+              names: backup.missingPhotoOwners.map(getFullName).join(", "),
             }),
           ],
         });

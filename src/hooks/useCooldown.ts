@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 
-/** Longer than the interval of a double tap. */
-const COOLDOWN_MS = 500;
+export const DOUBLE_TAP_WINDOW_MS = 500;
 
 /** Times the pause that keeps the second half of a double tap off a control that has just changed. */
 export function useCooldown(startsOnMount = false) {
@@ -9,7 +8,10 @@ export function useCooldown(startsOnMount = false) {
 
   useEffect(() => {
     if (!isCoolingDown) return;
-    const timeout = setTimeout(() => setIsCoolingDown(false), COOLDOWN_MS);
+    const timeout = setTimeout(
+      () => setIsCoolingDown(false),
+      DOUBLE_TAP_WINDOW_MS,
+    );
     return () => clearTimeout(timeout);
   }, [isCoolingDown]);
 

@@ -21,14 +21,22 @@ export function useDateLabels() {
     );
   }
 
+  function formatDateRange({ start, end }: DateRange): string {
+    return `${formatDate(start, isSameYear(start, end) ? "dayMonth" : "date")} – ${formatDate(end)}`;
+  }
+
   return {
     formatDay,
     formatLongDay: (date: string) =>
       formatDate(date, isSameYear(date, today) ? "longDay" : "shortDayYear"),
     formatStart: (session: { date: string; startTime: string }) =>
       `${formatDay(session.date)}, ${formatTime(session.startTime)}`,
-    formatDateRange: ({ start, end }: DateRange) =>
-      `${formatDate(start, isSameYear(start, end) ? "dayMonth" : "date")} – ${formatDate(end)}`,
+    formatDateRange,
+    /** Like formatDateRange, but without the year if the week touches the current one. */
+    formatWeek: (week: DateRange) =>
+      isSameYear(week.start, today) || isSameYear(week.end, today)
+        ? `${formatDate(week.start, "dayMonth")} – ${formatDate(week.end, "dayMonth")}`
+        : formatDateRange(week),
     formatInstant(instant: Date): string {
       const { date, time } = toLocalDateTime(instant);
       return `${formatDate(date)}, ${formatTime(time)}`;

@@ -22,7 +22,7 @@ export const REPORT_PERIOD_KINDS = [...PERIOD_UNITS, "custom"] as const;
 export function usePeriod(initialKind: PeriodKind) {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
-  const { formatDateRange } = useDateLabels();
+  const { formatDateRange, formatWeek } = useDateLabels();
   const { weekStart } = useSettings();
   const today = useToday();
   const [kind, setKind] = useState(initialKind);
@@ -49,6 +49,7 @@ export function usePeriod(initialKind: PeriodKind) {
     kind,
     range,
     label: getLabel(),
+    shortLabel: kind === "week" ? formatWeek(range) : getLabel(),
     isValid: range.start <= range.end,
     setKind,
     setCustomRange,

@@ -4,6 +4,9 @@ import { createStore } from "zustand/vanilla";
 
 import { createRequiredContext } from "./createRequiredContext";
 
+const NOTICE_TIMEOUT_MS = 6000;
+const UNDO_TIMEOUT_MS = 15_000;
+
 export interface Notice {
   message: string;
   onUndo?: () => Promise<void>;
@@ -45,16 +48,24 @@ interface FeedbackState {
 export function createFeedback() {
   const state = createStore<FeedbackState>(() => ({ dialogIds: [] }));
   let pressedControl: RefObject<View | null> | undefined;
+  let noticeTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  const dismissNotice = () => state.setState({ notice: undefined });
 
   return {
     state,
 
     showNotice(message: string, onUndo?: () => Promise<void>): void {
       state.setState({ notice: { message, onUndo } });
+      clearTimeout(noticeTimeout);
+      noticeTimeout = setTimeout(
+        dismissNotice,
+        onUndo ? UNDO_TIMEOUT_MS : NOTICE_TIMEOUT_MS,
+      );
       AccessibilityInfo.announceForAccessibility(message);
     },
 
-    dismissNotice: () => state.setState({ notice: undefined }),
+    dismissNotice,
 
     /** Resolves to the value of the chosen button, or undefined if the dialog is dismissed. */
     showPrompt<const T extends string>(

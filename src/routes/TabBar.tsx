@@ -46,7 +46,7 @@ const TabButton = memo(function TabButton({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
-        className={`text-[12px] font-medium ${isSelected ? "text-actionText" : "text-muted"}`}
+        className={`text-[11px] font-medium ${isSelected ? "text-actionText" : "text-muted"}`}
       >
         {label}
       </Text>

@@ -30,12 +30,12 @@ export const de: typeof en = {
     undone: "Änderung zurückgenommen",
   },
   count: {
-    students_one: "{{count, number}} Schüler",
-    students_other: "{{count, number}} Schüler",
-    sessions_one: "{{count, number}} Termin",
-    sessions_other: "{{count, number}} Termine",
-    payments_one: "{{count, number}} Zahlung",
-    payments_other: "{{count, number}} Zahlungen",
+    students_one: "{{count, number}}\u00a0Schüler",
+    students_other: "{{count, number}}\u00a0Schüler",
+    sessions_one: "{{count, number}}\u00a0Termin",
+    sessions_other: "{{count, number}}\u00a0Termine",
+    payments_one: "{{count, number}}\u00a0Zahlung",
+    payments_other: "{{count, number}}\u00a0Zahlungen",
   },
   period: {
     label: "Zeitraum",
@@ -310,10 +310,10 @@ export const de: typeof en = {
     changeTitle: "Neuer Preis: {{rate}}",
     effectiveDate: "Erster Tag des neuen Preises",
     apply: "Ab diesem Datum anwenden",
-    applyResult: "Frühere Termine behalten ihren Preis. Saldo: {{balance}}",
+    applyResult: "Frühere Termine behalten ihren Preis.\nSaldo: {{balance}}",
     correct: "Alle Termine korrigieren",
     correctResult:
-      "War der alte Preis ein Fehler, berechne auch vergangene Termine neu. Saldo: {{balance}}",
+      "War der alte Preis ein Fehler, berechne auch vergangene Termine neu.\nSaldo: {{balance}}",
   },
   balance: {
     heading: "Saldo",

@@ -27,12 +27,12 @@ export const en = {
     undone: "Change undone",
   },
   count: {
-    students_one: "{{count, number}} student",
-    students_other: "{{count, number}} students",
-    sessions_one: "{{count, number}} session",
-    sessions_other: "{{count, number}} sessions",
-    payments_one: "{{count, number}} payment",
-    payments_other: "{{count, number}} payments",
+    students_one: "{{count, number}}\u00a0student",
+    students_other: "{{count, number}}\u00a0students",
+    sessions_one: "{{count, number}}\u00a0session",
+    sessions_other: "{{count, number}}\u00a0sessions",
+    payments_one: "{{count, number}}\u00a0payment",
+    payments_other: "{{count, number}}\u00a0payments",
   },
   period: {
     label: "Period",
@@ -304,10 +304,10 @@ export const en = {
     changeTitle: "New rate: {{rate}}",
     effectiveDate: "First day of the new rate",
     apply: "Apply from this date",
-    applyResult: "Earlier sessions keep their price. Balance: {{balance}}",
+    applyResult: "Earlier sessions keep their price.\nBalance: {{balance}}",
     correct: "Correct all sessions",
     correctResult:
-      "If the old rate was a mistake, reprice past sessions too. Balance: {{balance}}",
+      "If the old rate was a mistake, reprice past sessions too.\nBalance: {{balance}}",
   },
   balance: {
     heading: "Balance",

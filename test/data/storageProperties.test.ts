@@ -1,4 +1,3 @@
-import { exportBackup } from "../../src/actions/backupExport";
 import { importBackup } from "../../src/actions/backupImport";
 import { undoChange } from "../../src/actions/commit";
 import { createRecords } from "../../src/domain/records/records";
@@ -8,6 +7,7 @@ import {
   readSharedFile,
   readSnapshot,
   reopenWorkspace,
+  shareBackup,
 } from "../workspaceSupport";
 import {
   executeAction,
@@ -73,7 +73,7 @@ test("the photo directory holds exactly the referenced files", () =>
 test("export followed by import changes nothing", () =>
   forAllFinalWorkspaces(async (workspace) => {
     const expected = await readSnapshot(workspace);
-    await exportBackup(workspace, { destination: "shareSheet" });
+    await shareBackup(workspace);
     const { backup } = await checkBackup(readSharedFile(workspace.services));
     await importBackup(workspace, backup);
     expect(await readSnapshot(await reopenWorkspace())).toEqual(expected);

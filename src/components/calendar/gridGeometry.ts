@@ -11,7 +11,7 @@ export const BLOCK_GAP = 2;
 
 const GUTTER_WIDTH = 44;
 const MIN_HOUR_HEIGHT = 64;
-const MIN_COLUMN_WIDTH = 62;
+const SCROLLING_COLUMN_WIDTH = 62;
 const MIN_BLOCK_SIZE = MIN_TOUCH_TARGET + BLOCK_GAP;
 const SLOT_MINUTES = 30;
 
@@ -36,11 +36,20 @@ export function calculateGridGeometry(
 ): GridGeometry {
   const scale = Math.max(1, fontScale);
   const gutterWidth = GUTTER_WIDTH * scale;
-  const minWidths = timetable.days.map(
-    (day) => Math.max(MIN_COLUMN_WIDTH, day.laneCount * MIN_BLOCK_SIZE) * scale,
-  );
-  const freeWidth =
-    viewportWidth - gutterWidth - sumBy(minWidths, (width) => width);
+  const listMinWidths = (columnWidth: number) =>
+    timetable.days.map(
+      (day) => Math.max(columnWidth, day.laneCount * MIN_BLOCK_SIZE) * scale,
+    );
+  const getFreeWidth = (widths: number[]) =>
+    viewportWidth - gutterWidth - sumBy(widths, (width) => width);
+
+  // Narrow columns are used only where they avoid scrolling.
+  const narrowWidths = listMinWidths(MIN_BLOCK_SIZE);
+  const minWidths =
+    getFreeWidth(narrowWidths) >= 0
+      ? narrowWidths
+      : listMinWidths(SCROLLING_COLUMN_WIDTH);
+  const freeWidth = getFreeWidth(minWidths);
   return {
     firstHour: timetable.firstHour,
     endHour: timetable.endHour,

@@ -27,8 +27,6 @@ import { AppText } from "../typography/AppText";
 const styles = StyleSheet.create({
   modal: { padding: GUTTER },
   surface: {
-    width: "100%",
-    maxWidth: MAX_DIALOG_WIDTH,
     alignSelf: "center",
     borderRadius: CORNER_RADIUS,
   },
@@ -84,10 +82,11 @@ export function AppDialog({
   const { titleRef, isCovered, focusTitle } = useDialogFocus();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  // Paper's Surface does not pass a height limit to its children, so the limit is computed here.
+  // Paper's Surface splits its style over two views on iOS, so the size is computed here.
   const [heightAboveKeyboard, setHeightAboveKeyboard] = useState(window.height);
   const maxHeight =
     heightAboveKeyboard - insets.top - insets.bottom - 2 * GUTTER;
+  const width = Math.min(MAX_DIALOG_WIDTH, window.width - 2 * GUTTER);
 
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
@@ -122,7 +121,7 @@ export function AppDialog({
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t("common.closeDialog")}
             style={styles.modal}
-            contentContainerStyle={styles.surface}
+            contentContainerStyle={[styles.surface, { width }]}
           >
             <View
               role="dialog"

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { memo, useEffect } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -9,27 +9,18 @@ import { useFeedback } from "../../provider/feedback";
 import { Button } from "../buttons/Button";
 import { AppText } from "../typography/AppText";
 
-const NOTICE_TIMEOUT_MS = 6000;
-const UNDO_TIMEOUT_MS = 15_000;
+// A message that begins with a right-to-left name would otherwise be reordered.
+const MESSAGE_STYLE = { writingDirection: "ltr" } as const;
 
 export const NoticeBar = memo(function NoticeBar() {
   const { t } = useTranslation();
-  const { state, dismissNotice } = useFeedback();
+  const { state } = useFeedback();
   const isFocused = useIsFocused();
   const notice = useStore(state, (feedback) =>
     isFocused ? feedback.notice : undefined,
   );
   const onUndo = notice?.onUndo;
   const runAction = useAction();
-
-  useEffect(() => {
-    if (!notice) return;
-    const timeout = setTimeout(
-      dismissNotice,
-      notice.onUndo ? UNDO_TIMEOUT_MS : NOTICE_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, [notice, dismissNotice]);
 
   return (
     <View role="status">
@@ -39,6 +30,7 @@ export const NoticeBar = memo(function NoticeBar() {
             variant="secondary"
             color="page"
             className="flex-1 py-2 pr-2"
+            style={MESSAGE_STYLE}
           >
             {notice.message}
           </AppText>

@@ -22,7 +22,7 @@ export function FormScreen({ title, onSave, children }: FormScreenProps) {
     <View className="pl-2 pr-3">
       <Button
         variant="primary"
-        icon="check"
+
         label={t("common.save")}
         onPress={() => runAction(onSave)}
       />

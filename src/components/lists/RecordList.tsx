@@ -1,4 +1,9 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import type { Ref } from "react";
 import { View } from "react-native";
 
 import { GUTTER } from "../../theme/tokens";
@@ -12,6 +17,7 @@ const DRAW_DISTANCE = 200;
 const getItemKey = (item: { id: string }) => item.id;
 
 interface RecordListProps<T> extends FlashListProps<T> {
+  ref?: Ref<FlashListRef<T>>;
   bottomPadding?: number;
 }
 

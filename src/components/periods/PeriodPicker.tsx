@@ -32,7 +32,7 @@ export function PeriodPicker({ period, kinds }: PeriodPickerProps) {
       {kind !== "custom" && kind !== "all" && (
         <PeriodStepper
           unit={kind}
-          label={period.label}
+          label={period.shortLabel}
           onStep={(direction) => period.shiftBy(kind, direction)}
           onToday={period.resetToToday}
         />

@@ -12,6 +12,7 @@ import { isViewRangeActive } from "../../domain/schedule/viewRange";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useDateLabels } from "../../hooks/useDateLabels";
 import { useRecords } from "../../hooks/useRecords";
+import { AddSessionButton } from "./AddSessionButton";
 import { CopyWeekDialog } from "./CopyWeekDialog";
 import { DayAgenda } from "./DayAgenda";
 import { RangeBanner } from "./RangeBanner";
@@ -41,9 +42,8 @@ const HeaderActions = memo(function HeaderActions() {
 
 export function AttendanceScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const records = useRecords();
-  const { formatLongDay, formatDateRange } = useDateLabels();
+  const { formatLongDay, formatWeek } = useDateLabels();
   const cursor = useCalendarCursor(
     records.viewRange,
     records.settings.weekStart,
@@ -51,25 +51,15 @@ export function AttendanceScreen() {
   const [mode, setMode] = useState<CalendarMode>("week");
   const [isCopyDialogOpen, setIsCopyDialogOpen] = useState(false);
 
-  const footer = (
+  const footer = mode === "week" && (
     <ButtonRow>
-      {mode === "week" && (
-        <Button
-          grow
-          icon="content-copy"
-          label={t("copyWeek.open")}
-          onPress={() => setIsCopyDialogOpen(true)}
-        />
-      )}
       <Button
         grow
-        variant="primary"
-        icon="plus"
-        label={t("session.add")}
-        onPress={() =>
-          navigation.navigate("SessionEdit", { date: cursor.date })
-        }
+        icon="content-copy"
+        label={t("copyWeek.open")}
+        onPress={() => setIsCopyDialogOpen(true)}
       />
+      <AddSessionButton date={cursor.date} />
     </ButtonRow>
   );
 
@@ -80,7 +70,7 @@ export function AttendanceScreen() {
       headerActions={<HeaderActions />}
       footer={footer}
     >
-      <View className="flex-row flex-wrap items-center gap-x-6 gap-y-1 px-4 pt-1">
+      <View className="flex-row flex-wrap items-center gap-x-6 gap-y-1 px-4 py-1">
         <View className="max-w-full grow basis-[300px]">
           <SegmentedControl
             label={t("attendance.view")}
@@ -95,7 +85,7 @@ export function AttendanceScreen() {
             unit={mode}
             label={
               mode === "week"
-                ? formatDateRange(cursor.week)
+                ? formatWeek(cursor.week)
                 : formatLongDay(cursor.date)
             }
             hasPrevious={cursor.canStep(mode, -1)}

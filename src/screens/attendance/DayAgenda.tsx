@@ -9,9 +9,11 @@ import { listInRange } from "../../domain/records/datedIndex";
 import { getStudent, type Records } from "../../domain/records/records";
 import type { Session } from "../../domain/records/types";
 import { getPreviousNote } from "../../domain/schedule/sessionQueries";
+import { AddSessionButton } from "./AddSessionButton";
 import { DaySessionCard } from "./DaySessionCard";
 import { SessionNoteDialog } from "./SessionNoteDialog";
 import type { CalendarCursor } from "./useCalendarCursor";
+import { useRowReveal } from "./useRowReveal";
 
 export function DayAgenda({
   records,
@@ -22,6 +24,8 @@ export function DayAgenda({
 }) {
   const { t } = useTranslation();
   const [noteSession, setNoteSession] = useState<Session>();
+  // After "Attended", the payment button and the notice appear together and may not both fit.
+  const { listRef, revealRow } = useRowReveal<Session>();
   const { date, visibleDates } = cursor;
   const sessions = visibleDates.includes(date)
     ? listInRange(records.sessions, { start: date, end: date })
@@ -38,7 +42,9 @@ export function DayAgenda({
         onSelect={cursor.selectDate}
       />
       <RecordList
+        ref={listRef}
         data={sessions}
+        ListFooterComponent={<AddSessionButton date={date} />}
         ListEmptyComponent={
           <EmptyState
             icon="calendar-blank-outline"
@@ -46,12 +52,14 @@ export function DayAgenda({
             message={t("attendance.emptyDayMessage")}
           />
         }
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <DaySessionCard
             session={item}
             student={getStudent(records, item.studentId)}
             previousNote={getPreviousNote(records, item)}
+            rowIndex={index}
             onEditNote={setNoteSession}
+            onAttended={revealRow}
           />
         )}
       />

@@ -15,14 +15,18 @@ interface DaySessionCardProps {
   session: Session;
   student: Student;
   previousNote: string;
+  rowIndex: number;
   onEditNote: (session: Session) => void;
+  onAttended: (rowIndex: number) => void;
 }
 
 export const DaySessionCard = memo(function DaySessionCard({
   session,
   student,
   previousNote,
+  rowIndex,
   onEditNote,
+  onAttended,
 }: DaySessionCardProps) {
   const { t } = useTranslation();
   const { formatTime } = useLocale();
@@ -57,6 +61,7 @@ export const DaySessionCard = memo(function DaySessionCard({
       student={student}
       timeText={`${formatTime(session.startTime)} – ${formatTime(endTime)}`}
       notes={notes}
+      onAttended={() => onAttended(rowIndex)}
       footer={
         session.status === "attended" && (
           <QuickPayment session={session} student={student} />

@@ -8,7 +8,11 @@ import { Card } from "../../components/layout/Card";
 import { Avatar } from "../../components/students/Avatar";
 import { AppText } from "../../components/typography/AppText";
 import { getSessionPrice } from "../../domain/billing/charges";
-import type { Session, Student } from "../../domain/records/types";
+import type {
+  Session,
+  SessionStatus,
+  Student,
+} from "../../domain/records/types";
 import { getFullName } from "../../domain/students/studentQueries";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useStatusChange } from "../../hooks/useStatusChange";
@@ -22,6 +26,7 @@ interface SessionCardProps {
   notes?: ReactNode;
   /** Shown below the status control. */
   footer?: ReactNode;
+  onAttended?: () => void;
 }
 
 export function SessionCard({
@@ -30,6 +35,7 @@ export function SessionCard({
   timeText,
   notes,
   footer,
+  onAttended,
 }: SessionCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -37,6 +43,11 @@ export function SessionCard({
   const changeStatus = useStatusChange(session, student);
   const name = getFullName(student);
   const price = getSessionPrice(session, student);
+
+  function handleStatusChange(status: SessionStatus) {
+    changeStatus(status);
+    if (status === "attended") onAttended?.();
+  }
 
   return (
     <Card
@@ -65,7 +76,7 @@ export function SessionCard({
         </View>
       </Touchable>
       {notes}
-      <StatusControl value={session.status} onChange={changeStatus} />
+      <StatusControl value={session.status} onChange={handleStatusChange} />
       {footer}
     </Card>
   );

@@ -32,9 +32,9 @@ export function BalanceCard({ student }: { student: Student }) {
     <Card
       role="group"
       aria-label={t("balance.heading")}
-      className="flex-row flex-wrap items-center justify-between gap-2"
+      className="flex-row flex-wrap items-center gap-2"
     >
-      <View className="max-w-full">
+      <View className="max-w-full grow-[20]">
         <AppText variant="secondary">{t(getHeadingKey(balance))}</AppText>
         <AppText variant="display" color={getBalanceColor(balance)}>
           {balance === 0
@@ -47,12 +47,17 @@ export function BalanceCard({ student }: { student: Student }) {
           </AppText>
         )}
       </View>
-      <View className="max-w-full">
+      <View className="max-w-full grow">
         <ButtonRow>
           {balance > 0 && (
-            <Button label={t("reminder.action")} onPress={composeReminder} />
+            <Button
+              grow
+              label={t("reminder.action")}
+              onPress={composeReminder}
+            />
           )}
           <Button
+            grow
             variant="primary"
             label={t("payments.add")}
             onPress={() =>

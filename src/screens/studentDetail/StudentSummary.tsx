@@ -39,7 +39,7 @@ export const StudentSummary = memo(function StudentSummary({
       <View className="mb-2 flex-row items-center gap-3">
         <Avatar student={student} size={72} />
         <View className="flex-1">
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" numberOfLines={4}>
             {getFullName(student)}
           </AppText>
           <AppText variant="secondary">{`${rateText} · ${t("student.since", { date: formatDate(student.startDate) })}`}</AppText>

@@ -48,8 +48,8 @@ export function ActiveStudentList({
             value={query}
             onChange={setQuery}
           />
-          {/* Search results need the room above the keyboard. */}
-          {query === "" && <UnmarkedCard />}
+          {/* Searching and selecting need the room for rows. */}
+          {query === "" && !selectedIds && <UnmarkedCard />}
           <ExportReminder />
           <SectionTitle>{t("students.active")}</SectionTitle>
         </View>

@@ -40,7 +40,7 @@ function BalanceSummary({ balance }: { balance: number }) {
     );
   }
   return (
-    <View className="max-w-full items-end">
+    <View className="ml-auto max-w-full items-end">
       <AppText variant="strong" color={color}>
         {formatAmount(Math.abs(balance))}
       </AppText>

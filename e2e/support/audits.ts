@@ -1,3 +1,5 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
 const CONTROL_SELECTOR =
   "[role=button], [role=radio], [role=checkbox], [role=tab], input, textarea";
 
@@ -31,4 +33,14 @@ export function listClippedTexts(page) {
         )
         .map((text) => text.textContent),
     );
+}
+
+export async function listAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+  );
 }
