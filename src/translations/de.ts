@@ -124,7 +124,7 @@ export const de: typeof en = {
     amountNotPositive: "Der Betrag muss größer als 0 sein.",
     choiceRequired: "Bitte wähle eine Antwort.",
     currencyUnknown: "Das ist kein Währungscode nach ISO 4217.",
-    dateInvalid: "Das ist kein gültiges Datum.",
+    dateInvalid: "Das ist kein gültiges Datum der Form JJJJ-MM-TT.",
     dateOrder: "Das Enddatum liegt vor dem Startdatum.",
     durationOutOfRange:
       "Die Dauer muss zwischen {{minDuration}} und {{maxDuration}} Minuten liegen.",
@@ -138,7 +138,8 @@ export const de: typeof en = {
     phoneInvalid: "Erlaubt sind nur Ziffern, Leerzeichen, „+“ und „-“.",
     studentRequired: "Ein Schüler ist erforderlich.",
     studentUnknown: "Der zugehörige Schüler fehlt in der Datei.",
-    timeInvalid: "Das ist keine gültige Uhrzeit.",
+    timeInvalid: "Das ist keine gültige Uhrzeit der Form HH:mm.",
+    timestampInvalid: "Das ist kein Zeitpunkt nach ISO 8601.",
     valueInvalid: "Dieser Wert ist nicht erlaubt.",
     valueMissing: "Dieser Wert fehlt.",
     weekCountOutOfRange: "Gib eine Zahl von 1 bis {{maxWeeks}} ein.",

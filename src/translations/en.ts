@@ -121,7 +121,7 @@ export const en = {
     amountNotPositive: "The amount must be greater than 0.",
     choiceRequired: "Choose one of these.",
     currencyUnknown: "This is not an ISO 4217 currency code.",
-    dateInvalid: "This is not a valid date.",
+    dateInvalid: "This is not a valid date in the form YYYY-MM-DD.",
     dateOrder: "The end date is before the start date.",
     durationOutOfRange:
       "The duration must be between {{minDuration}} and {{maxDuration}} minutes.",
@@ -135,7 +135,8 @@ export const en = {
     phoneInvalid: "Use only digits, spaces, “+” and “-”.",
     studentRequired: "A student is required.",
     studentUnknown: "Its student is not in the file.",
-    timeInvalid: "This is not a valid time.",
+    timeInvalid: "This is not a valid time in the form HH:mm.",
+    timestampInvalid: "This is not an ISO 8601 date and time.",
     valueInvalid: "This value is not allowed.",
     valueMissing: "This value is missing.",
     weekCountOutOfRange: "Enter a number from 1 to {{maxWeeks}}.",

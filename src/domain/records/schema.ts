@@ -51,11 +51,20 @@ export const durationSchema = z
   .int(withCode("durationOutOfRange"))
   .min(MIN_DURATION_MINUTES, withCode("durationOutOfRange"))
   .max(MAX_DURATION_MINUTES, withCode("durationOutOfRange"));
-export const timestampSchema = z.iso.datetime({
-  offset: true,
-  local: true,
-  ...withCode("dateInvalid"),
-});
+
+/** Also accepts a space in place of "T" and an offset without a colon. */
+export const timestampSchema = z
+  .string()
+  .transform((text) =>
+    text.replace(" ", "T").replace(/([+-]\d\d)(\d\d)$/, "$1:$2"),
+  )
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      local: true,
+      ...withCode("timestampInvalid"),
+    }),
+  );
 
 const idSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 

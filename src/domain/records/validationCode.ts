@@ -26,6 +26,7 @@ export type ValidationCode =
   | "studentRequired"
   | "studentUnknown"
   | "timeInvalid"
+  | "timestampInvalid"
   | "valueInvalid"
   | "valueMissing"
   | "weekCountOutOfRange"

@@ -111,9 +111,11 @@ export function SpreadsheetScreen() {
 
   async function printSpreadsheet() {
     const student = records.students.get(studentId);
+    const scopeLine = student ? getFullName(student) : t("field.allStudents");
+    const { tutorName } = records.settings;
     await printDocument({
-      title: records.settings.tutorName ?? t("spreadsheet.printTitle"),
-      introLines: [student ? getFullName(student) : t("field.allStudents")],
+      title: t("spreadsheet.printTitle"),
+      introLines: tutorName ? [tutorName, scopeLine] : [scopeLine],
       tables: buildTables(),
       closingLines: [],
     });
