@@ -15,12 +15,8 @@ export default {
       "src/{components,provider,routes,screens,services}/**/*.{ts,tsx}",
     ),
   ],
-  darkMode: "class",
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's type declaration is not a module
   presets: [require("nativewind/preset") as Config],
-  // Both emit rules for every element, which slows style recalculation in a browser.
-  corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // ThemeProvider assigns the variables, so each class has a light and a dark value.
     colors: Object.fromEntries(

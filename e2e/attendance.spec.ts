@@ -52,6 +52,15 @@ test("without a student, the session form offers to add one and then continues",
   await expect(app.getButton("Student: Mei")).toBeVisible();
 });
 
+test("saving a session without a student opens the student list", async ({
+  app,
+}) => {
+  await openWeek(app, { students: buildThreeStudents() });
+  await app.tapButton("Add session");
+  await app.submitForm();
+  await expect(app.dialog.getByRole("radio")).toHaveCount(3);
+});
+
 test("the session form mentions an overlap", async ({ app }) => {
   await openWeek(app, { sessions: [buildSession()] });
   await app.tapButton("Add session");

@@ -21,7 +21,8 @@ import { RootStack } from "./routes/RootStack";
 import { RecoveryScreen } from "./screens/recovery/RecoveryScreen";
 
 function AppContent({ services }: { services: Services }) {
-  const { result, reload, themeMode, language } = useWorkspaceLoader(services);
+  const { result, reloadWorkspace, themeMode, language } =
+    useWorkspaceLoader(services);
   // The splash screen covers the wait, so the first frame has the stored theme.
   if (result.status === "loading") return null;
 
@@ -37,7 +38,7 @@ function AppContent({ services }: { services: Services }) {
             </WorkspaceProvider>
           ) : (
             <DialogHost>
-              <RecoveryScreen error={result.error} onReload={reload} />
+              <RecoveryScreen error={result.error} onReload={reloadWorkspace} />
             </DialogHost>
           )}
         </CrashBoundary>

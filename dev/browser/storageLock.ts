@@ -42,6 +42,8 @@ export async function acquireStorageLock(onWait: () => void): Promise<void> {
   );
   await Promise.all(files.map(waitUntilWritable));
 
+  if (files.length === 0) return;
+
   // A reload during the first open leaves too few pool files, and expo-sqlite never adds more.
   for (
     let fileCount = files.length;

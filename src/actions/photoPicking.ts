@@ -10,7 +10,7 @@ import type { Workspace } from "./workspace";
 
 const MAX_PHOTO_SIZE = 800;
 
-export type PhotoResult =
+type PhotoResult =
   | { status: "picked"; base64Jpeg: string }
   | { status: "cancelled" | "denied" | "unreadable" };
 

@@ -5,11 +5,11 @@ import { useLeaveGuard } from "./useLeaveGuard";
 export function useFormCommit(
   hasUnsavedChanges: boolean,
 ): ReturnType<typeof useCommit> {
-  const commit = useCommit();
+  const commitChange = useCommit();
   const leaveScreen = useLeaveGuard(hasUnsavedChanges);
 
   return async (planChange, describeChange) => {
-    await commit(planChange, describeChange);
+    await commitChange(planChange, describeChange);
     leaveScreen();
   };
 }

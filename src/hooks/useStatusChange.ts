@@ -8,13 +8,13 @@ import { useCommit } from "./useCommit";
 
 export function useStatusChange(session: Session, student: Student) {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const runAction = useAction();
 
   return (status: SessionStatus) => {
     if (status === session.status) return;
     runAction(() =>
-      commit(planStatusChange([session], status), () =>
+      commitChange(planStatusChange([session], status), () =>
         t(`session.marked.${status}`, { name: getShortName(student) }),
       ),
     );

@@ -16,7 +16,7 @@ export function useStudentStatus(student: Student) {
   const { t } = useTranslation();
   const records = useRecords();
   const now = useNow();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const { showPrompt } = useFeedback();
   const name = getShortName(student);
 
@@ -42,14 +42,14 @@ export function useStudentStatus(student: Student) {
     async deactivateStudent(): Promise<boolean> {
       const answer = await askAboutUpcomingSessions();
       if (!answer) return false;
-      await commit(planStudentDeactivation(student.id, answer), () =>
+      await commitChange(planStudentDeactivation(student.id, answer), () =>
         t("student.deactivated", { name }),
       );
       return true;
     },
 
     reactivateStudent: () =>
-      commit(planStudentReactivation(student.id), () =>
+      commitChange(planStudentReactivation(student.id), () =>
         t("student.reactivated", { name }),
       ),
   };

@@ -7,7 +7,7 @@ import { createRequiredContext } from "./createRequiredContext";
 const NOTICE_TIMEOUT_MS = 6000;
 const UNDO_TIMEOUT_MS = 15_000;
 
-export interface Notice {
+interface Notice {
   message: string;
   onUndo?: () => Promise<void>;
 }
@@ -18,7 +18,7 @@ export interface PromptChoice<T extends string> {
   variant?: "primary" | "secondary" | "destructive";
 }
 
-export interface Prompt<T extends string> {
+interface Prompt<T extends string> {
   title: string;
   paragraphs?: string[];
   choices?: PromptChoice<T>[];

@@ -9,11 +9,11 @@ type LoadResult =
   | { status: "ready"; workspace: Workspace }
   | { status: "failed"; error: unknown };
 
-/** Opens the workspace once, and again each time `reload` is called after a failure. */
+/** Opens the workspace once, and again each time `reloadWorkspace` is called after a failure. */
 export function useWorkspaceLoader(services: Services) {
   const [result, setResult] = useState<LoadResult>({ status: "loading" });
 
-  const reload = useCallback(
+  const reloadWorkspace = useCallback(
     () =>
       openWorkspace(services).then(
         (workspace) => setResult({ status: "ready", workspace }),
@@ -23,9 +23,9 @@ export function useWorkspaceLoader(services: Services) {
   );
 
   useEffect(() => {
-    if (result.status === "loading") void reload();
+    if (result.status === "loading") void reloadWorkspace();
     else services.system.hideSplashScreen();
-  }, [result.status, reload, services]);
+  }, [result.status, reloadWorkspace, services]);
 
   const state = result.status === "ready" ? result.workspace.state : undefined;
   const subscribe = useCallback(
@@ -43,5 +43,5 @@ export function useWorkspaceLoader(services: Services) {
     () => getPreferences().language,
   );
 
-  return { result, reload, themeMode, language };
+  return { result, reloadWorkspace, themeMode, language };
 }

@@ -11,7 +11,7 @@ declare module "i18next" {
   }
 }
 
-export type Language = "en" | "de";
+type Language = "en" | "de";
 
 /** Returns the first of the phone's `languageCodes` that is bundled, or English. */
 export function findSupportedLanguage(

@@ -133,11 +133,14 @@ export function StudentField<Values extends FieldValues, Output>({
   ...selectProps
 }: FieldProps<Values, Output> & StudentFieldProps) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange: setValue },
+    fieldState,
+  } = useController({ control, name });
 
   function handleChange(studentId: string) {
-    field.onChange(studentId);
-    onChange?.(studentId, field.value);
+    setValue(studentId);
+    onChange?.(studentId, value);
   }
 
   return (
@@ -147,7 +150,8 @@ export function StudentField<Values extends FieldValues, Output>({
     >
       <StudentSelect
         {...selectProps}
-        value={field.value}
+        ref={ref}
+        value={value}
         onChange={handleChange}
         hasError={fieldState.invalid}
       />

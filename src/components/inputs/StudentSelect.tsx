@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type Ref, useImperativeHandle, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -17,6 +17,8 @@ interface StudentSelectProps {
   allowsAll?: boolean;
   includesInactive?: boolean;
   hasError?: boolean;
+  /** A form focuses its first invalid field, which here opens the list. */
+  ref?: Ref<{ focus: () => void }>;
 }
 
 export function StudentSelect({
@@ -25,6 +27,7 @@ export function StudentSelect({
   allowsAll = false,
   includesInactive = false,
   hasError = false,
+  ref,
 }: StudentSelectProps) {
   const { t } = useTranslation();
   const students = useStudents();
@@ -32,6 +35,8 @@ export function StudentSelect({
   const selectedStudent = students.get(value);
   const emptyLabel = t(allowsAll ? "field.allStudents" : "field.chooseStudent");
   const text = selectedStudent ? getFullName(selectedStudent) : emptyLabel;
+
+  useImperativeHandle(ref, () => ({ focus: () => setIsOpen(true) }), []);
 
   function listOptions(): Option[] {
     const inactiveStudents = listStudents(students, "inactive").filter(

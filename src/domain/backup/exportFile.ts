@@ -10,7 +10,7 @@ export interface BackupPhoto {
   base64Jpeg: string;
 }
 
-export interface ExportFile extends Dataset {
+interface ExportFile extends Dataset {
   formatVersion: typeof FORMAT_VERSION;
   exportedAt: string;
   photos: BackupPhoto[];

@@ -26,7 +26,7 @@ export interface ParsedBackup {
   damagedPhotoOwners: Student[];
 }
 
-export interface ParseOptions {
+interface ParseOptions {
   createId: () => string;
   /** Awaited between batches of a large file, with the validated fraction from 0 to 1. */
   onProgress?: (fraction: number) => Promise<void>;

@@ -127,6 +127,21 @@ describe("quick payment", () => {
     ).toEqual({ amount: 3000, method: "card" });
   });
 
+  test("offers no more than the largest allowed payment", () => {
+    const student = buildStudent({
+      defaultRate: 100_000_000,
+      rateUnit: "hour",
+    });
+    const longSession = { ...session, durationMin: 120 };
+    const records = buildRecords({
+      students: [student],
+      sessions: [longSession],
+    });
+    expect(getQuickPayment(records, longSession, student).amount).toBe(
+      100_000_000,
+    );
+  });
+
   test("offers nothing if the student is paid up", () => {
     expect(getOffer({ payments: [buildPayment()] })).toBeUndefined();
   });

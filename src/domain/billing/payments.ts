@@ -1,3 +1,4 @@
+import { getMaxAmount } from "../money/currencies";
 import { type Planner, toRemoval } from "../records/change";
 import { listByStudent } from "../records/datedIndex";
 import { getRecord, getStudent, type Records } from "../records/records";
@@ -12,7 +13,7 @@ import type {
 import { getBalance } from "./balance";
 import { getBilledCharge } from "./charges";
 
-export type PaymentInput = Omit<Payment, "id" | "createdAt">;
+type PaymentInput = Omit<Payment, "id" | "createdAt">;
 
 export function getLastPaymentMethod(
   records: Records,
@@ -39,6 +40,7 @@ export function getQuickPayment(
   const amount = Math.min(
     getBilledCharge(session, student),
     getBalance(records, student),
+    getMaxAmount(records.settings.currency),
   );
   if (amount <= 0 || findSessionPayment(records, session)) return undefined;
   return { amount, method: getLastPaymentMethod(records, student.id) };

@@ -1,4 +1,5 @@
 import { shiftDate } from "../dates/localDate";
+import { MIN_DATE } from "../records/constants";
 import type { RateUnit, Student } from "../records/types";
 
 export interface Rate {
@@ -29,6 +30,7 @@ export function closeRateHistory(
   newRate: Rate,
   effectiveDate: string,
 ): Student["rateHistory"] {
+  if (effectiveDate <= MIN_DATE) return undefined;
   const lastDate = shiftDate(effectiveDate, -1);
   const history = (student.rateHistory ?? []).filter(
     (rate) => rate.lastDate < lastDate,

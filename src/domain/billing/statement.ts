@@ -12,7 +12,7 @@ export type StatementLine = { id: string; date: string; amount: number } & (
   | { kind: "payment"; method: PaymentMethod }
 );
 
-export interface Statement {
+interface Statement {
   openingBalance: number;
   lines: StatementLine[];
   closingBalance: number;

@@ -17,7 +17,7 @@ export interface Earnings {
   ranking: StudentAmount[];
 }
 
-export interface WeeklyIncome {
+interface WeeklyIncome {
   weekStartDate: string;
   amount: number;
 }

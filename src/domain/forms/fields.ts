@@ -8,12 +8,12 @@ import {
 } from "../locale/text";
 import { parseAmount } from "../money/parseAmount";
 import {
+  createIssueParams,
   dateSchema,
   durationSchema,
   nameSchema,
   noteSchema,
   positiveAmountSchema,
-  withCode,
 } from "../records/schema";
 
 export interface AmountContext {
@@ -21,7 +21,7 @@ export interface AmountContext {
   region: Region;
 }
 
-const emptyToUndefined = (text: string) => text || undefined;
+const omitEmptyText = (text: string) => text || undefined;
 
 function normalizePhone(text: string): string {
   return (
@@ -35,14 +35,16 @@ function normalizePhone(text: string): string {
 }
 
 export const nameField = z.string().trim().pipe(nameSchema);
-export const optionalNameField = nameField.transform(emptyToUndefined);
+export const optionalNameField = nameField.transform(omitEmptyText);
 export const noteField = z.string().trim().pipe(noteSchema);
-export const optionalNoteField = noteField.transform(emptyToUndefined);
+export const optionalNoteField = noteField.transform(omitEmptyText);
 export const optionalDateField = z
   .string()
-  .transform(emptyToUndefined)
+  .transform(omitEmptyText)
   .pipe(dateSchema.optional());
-export const studentIdField = z.string().min(1, withCode("studentRequired"));
+export const studentIdField = z
+  .string()
+  .min(1, createIssueParams("studentRequired"));
 export const durationField = z
   .string()
   .transform(parseInteger)
@@ -51,16 +53,24 @@ export const durationField = z
 export const phoneField = z
   .string()
   .transform(normalizePhone)
-  .pipe(nameSchema.regex(/^$|^[+ -]*\d[\d+ -]*$/, withCode("phoneInvalid")))
-  .transform(emptyToUndefined);
+  .pipe(
+    nameSchema.regex(
+      /^$|^[+ -]*\d[\d+ -]*$/,
+      createIssueParams("phoneInvalid"),
+    ),
+  )
+  .transform(omitEmptyText);
 
 export const emailField = z
   .string()
   .transform((text) => removeFormatCharacters(text).trim())
   .pipe(
-    nameSchema.regex(/^$|^[^\s@,;<>]+@[^\s@,;<>]+$/, withCode("emailInvalid")),
+    nameSchema.regex(
+      /^$|^[^\s@,;<>]+@[^\s@,;<>]+$/,
+      createIssueParams("emailInvalid"),
+    ),
   )
-  .transform(emptyToUndefined);
+  .transform(omitEmptyText);
 
 /** Parses text to minor units; blank text gives undefined. */
 export function createOptionalAmountField({ currency, region }: AmountContext) {

@@ -4,11 +4,11 @@ import { isMissed } from "../billing/charges";
 import { parseInteger } from "../locale/text";
 import { RATE_UNITS } from "../records/constants";
 import {
+  createIssueParams,
   dateSchema,
   sessionSchema,
   timeSchema,
   viewRangeSchema,
-  withCode,
 } from "../records/schema";
 import { CONFLICT_POLICIES, isValidWeekCount } from "../schedule/copyWeek";
 import type { SessionInput } from "../schedule/sessionChanges";
@@ -70,14 +70,14 @@ export function createCopyWeekFormSchema(hasDetails: boolean) {
     weekCount: z
       .string()
       .transform(parseInteger)
-      .refine(isValidWeekCount, withCode("weekCountOutOfRange")),
+      .refine(isValidWeekCount, createIssueParams("weekCountOutOfRange")),
     conflictPolicy: z.enum(CONFLICT_POLICIES),
     replacesMarked: z.boolean(),
     details: z
       .enum(["include", "omit", "unanswered"])
       .refine(
         (answer) => !hasDetails || answer !== "unanswered",
-        withCode("choiceRequired"),
+        createIssueParams("choiceRequired"),
       ),
   });
 }
@@ -88,12 +88,12 @@ export const viewRangeFormSchema = z
     endDate: optionalDateField,
     weekdays: viewRangeSchema.shape.weekdays.min(
       1,
-      withCode("weekdayRequired"),
+      createIssueParams("weekdayRequired"),
     ),
   })
   .refine(
     ({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate,
-    { path: ["endDate"], ...withCode("dateOrder") },
+    { path: ["endDate"], ...createIssueParams("dateOrder") },
   )
   .refine(
     (range) =>
@@ -102,6 +102,6 @@ export const viewRangeFormSchema = z
     {
       path: ["weekdays"],
       when: ({ issues }) => issues.length === 0,
-      ...withCode("noVisibleDate"),
+      ...createIssueParams("noVisibleDate"),
     },
   );

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { hasName, studentSchema, withCode } from "../records/schema";
+import { createIssueParams, hasName, studentSchema } from "../records/schema";
 import {
   type AmountContext,
   createOptionalAmountField,
@@ -35,7 +35,7 @@ export function createStudentFormSchema(amountContext: AmountContext) {
       path: ["firstName"],
       // Reports a missing name together with the other fields' errors.
       when: () => true,
-      ...withCode("nameRequired"),
+      ...createIssueParams("nameRequired"),
     });
 }
 

@@ -5,7 +5,7 @@ import type { Student } from "../records/types";
 import { divideHalfUp } from "./arithmetic";
 import { getFractionDigits, toMajorUnits } from "./currencies";
 
-export interface BalanceDifference {
+interface BalanceDifference {
   student: Student;
   /** In minor units of the current currency. */
   before: number;
@@ -33,24 +33,24 @@ export function planCurrencyChange(records: Records, currency: string): Change {
     getFractionDigits(currency) - getFractionDigits(records.settings.currency);
   if (exponent === 0) return { settings };
 
-  const rescale = (amount: number) =>
+  const rescaleAmount = (amount: number) =>
     exponent > 0
       ? amount * 10 ** exponent
       : divideHalfUp(amount, 10 ** -exponent);
   const rescaleOptional = (amount?: number) =>
-    amount === undefined ? undefined : rescale(amount);
+    amount === undefined ? undefined : rescaleAmount(amount);
   const rescalePositive = (record: { amount: number }) => ({
-    amount: Math.max(1, rescale(record.amount)),
+    amount: Math.max(1, rescaleAmount(record.amount)),
   });
 
   const dataset = toDataset(records);
   return {
     settings,
     students: mapToEdits(dataset.students, (student) => ({
-      defaultRate: rescale(student.defaultRate),
+      defaultRate: rescaleAmount(student.defaultRate),
       rateHistory: student.rateHistory?.map((rate) => ({
         ...rate,
-        amount: rescale(rate.amount),
+        amount: rescaleAmount(rate.amount),
       })),
     })),
     sessions: mapToEdits(

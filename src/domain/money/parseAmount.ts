@@ -7,7 +7,7 @@ import {
   getPlainDecimalSeparator,
 } from "./formatAmount";
 
-export type AmountResult =
+type AmountResult =
   | { amount: number; error?: undefined }
   | { amount?: undefined; error: AmountErrorCode };
 

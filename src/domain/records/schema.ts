@@ -15,7 +15,7 @@ import {
 import type { ValidationCode } from "./validationCode";
 
 /** Sets the issue message to `code`, which the interface translates. */
-export function withCode(code: ValidationCode) {
+export function createIssueParams(code: ValidationCode) {
   return { error: code };
 }
 
@@ -36,21 +36,21 @@ function defaultToEmpty(schema: z.ZodString) {
 
 export const nameSchema = z
   .string()
-  .max(MAX_NAME_LENGTH, withCode("nameTooLong"));
+  .max(MAX_NAME_LENGTH, createIssueParams("nameTooLong"));
 export const noteSchema = z
   .string()
-  .max(MAX_NOTE_LENGTH, withCode("noteTooLong"));
+  .max(MAX_NOTE_LENGTH, createIssueParams("noteTooLong"));
 export const dateSchema = z.iso
-  .date(withCode("dateInvalid"))
-  .refine((date) => date >= MIN_DATE, withCode("dateInvalid"));
+  .date(createIssueParams("dateInvalid"))
+  .refine((date) => date >= MIN_DATE, createIssueParams("dateInvalid"));
 export const timeSchema = z.iso.time({
   precision: -1,
-  ...withCode("timeInvalid"),
+  ...createIssueParams("timeInvalid"),
 });
 export const durationSchema = z
-  .int(withCode("durationOutOfRange"))
-  .min(MIN_DURATION_MINUTES, withCode("durationOutOfRange"))
-  .max(MAX_DURATION_MINUTES, withCode("durationOutOfRange"));
+  .int(createIssueParams("durationOutOfRange"))
+  .min(MIN_DURATION_MINUTES, createIssueParams("durationOutOfRange"))
+  .max(MAX_DURATION_MINUTES, createIssueParams("durationOutOfRange"));
 
 /** Also accepts a space in place of "T" and an offset without a colon. */
 export const timestampSchema = z
@@ -62,7 +62,7 @@ export const timestampSchema = z
     z.iso.datetime({
       offset: true,
       local: true,
-      ...withCode("timestampInvalid"),
+      ...createIssueParams("timestampInvalid"),
     }),
   );
 
@@ -70,11 +70,11 @@ const idSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 // The upper bound depends on the currency: see getMaxAmount.
 const amountSchema = z
-  .int(withCode("amountNotInteger"))
-  .min(0, withCode("amountNegative"));
+  .int(createIssueParams("amountNotInteger"))
+  .min(0, createIssueParams("amountNegative"));
 export const positiveAmountSchema = z
-  .int(withCode("amountNotInteger"))
-  .min(1, withCode("amountNotPositive"));
+  .int(createIssueParams("amountNotInteger"))
+  .min(1, createIssueParams("amountNotPositive"));
 
 const pastRateSchema = z.object({
   amount: amountSchema,
@@ -116,7 +116,10 @@ export const studentSchema = z
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })
-  .refine(hasName, { path: ["firstName"], ...withCode("nameRequired") });
+  .refine(hasName, {
+    path: ["firstName"],
+    ...createIssueParams("nameRequired"),
+  });
 
 export const sessionSchema = z.object({
   id: idSchema,
@@ -149,11 +152,13 @@ export const adjustmentSchema = z.object({
   date: dateSchema,
   kind: z.enum(ADJUSTMENT_KINDS),
   amount: positiveAmountSchema,
-  label: nameSchema.trim().min(1, withCode("labelRequired")),
+  label: nameSchema.trim().min(1, createIssueParams("labelRequired")),
 });
 
 export const settingsSchema = z.object({
-  currency: z.string().refine(isCurrencyCode, withCode("currencyUnknown")),
+  currency: z
+    .string()
+    .refine(isCurrencyCode, createIssueParams("currencyUnknown")),
   weekStart: z.literal([0, 1]),
   defaultDurationMin: durationSchema,
   tutorName: makeOptional(nameSchema),

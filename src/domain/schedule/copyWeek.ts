@@ -11,7 +11,7 @@ import type { SessionChange } from "./sessionChanges";
 export const MAX_COPY_WEEKS = 52;
 export const CONFLICT_POLICIES = ["skip", "replace"] as const;
 
-export interface CopyWeekOptions {
+interface CopyWeekOptions {
   week: DateRange;
   weekCount: number;
   conflictPolicy: (typeof CONFLICT_POLICIES)[number];

@@ -37,7 +37,7 @@ export function CopyWeekDialog({
 }) {
   const { t } = useTranslation();
   const records = useInitialRecords();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const { formatAmount } = useMoney();
   const { formatDateRange } = useDateLabels();
   const { sourceCount, inactiveCount, hasDetails } = summarizeSourceWeek(
@@ -87,7 +87,7 @@ export function CopyWeekDialog({
       submitLabel={t("copyWeek.submit")}
       confirmsDiscard={false}
       onSubmit={({ details, ...options }) =>
-        commit(
+        commitChange(
           planWeekCopy({
             ...options,
             week,

@@ -27,7 +27,7 @@ export function QuickPayment({
   const { t } = useTranslation();
   const records = useRecords();
   const { formatAmount } = useMoney();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const runAction = useAction();
   const describePayment = ({
     amount,
@@ -56,7 +56,7 @@ export function QuickPayment({
       label={t("payments.record", { payment: describePayment(offer) })}
       onPress={() =>
         runAction(() =>
-          commit(planQuickPayment(session), () => t("payments.saved")),
+          commitChange(planQuickPayment(session), () => t("payments.saved")),
         )
       }
     />

@@ -21,7 +21,7 @@ export function RangeBanner({
   cursor: CalendarCursor;
 }) {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const runAction = useAction();
   const hiddenCount = listInRange(records.sessions, cursor.week).filter(
     ({ date }) => !cursor.visibleDates.includes(date),
@@ -42,7 +42,7 @@ export function RangeBanner({
         label={t("range.reset")}
         onPress={() =>
           runAction(() =>
-            commit(planViewRangeChange(FULL_VIEW_RANGE), () =>
+            commitChange(planViewRangeChange(FULL_VIEW_RANGE), () =>
               t("range.resetNotice"),
             ),
           )

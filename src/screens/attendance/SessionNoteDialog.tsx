@@ -16,7 +16,7 @@ export function SessionNoteDialog({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const form = useSchemaForm(() => sessionNoteFormSchema, {
     note: session.note,
   });
@@ -25,7 +25,7 @@ export function SessionNoteDialog({
       title={t("session.noteTitle")}
       form={form}
       onSubmit={(input) =>
-        commit(planSessionUpdate(session, input, "single"), () =>
+        commitChange(planSessionUpdate(session, input, "single"), () =>
           t("session.noteSaved"),
         )
       }

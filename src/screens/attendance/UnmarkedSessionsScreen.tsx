@@ -23,7 +23,7 @@ export function UnmarkedSessionsScreen() {
   const records = useRecords();
   const now = useNow();
   const { formatStart } = useDateLabels();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const runAction = useAction();
 
   // A marked session keeps its row, so that no other row moves under the next tap.
@@ -36,7 +36,7 @@ export function UnmarkedSessionsScreen() {
   );
 
   const markAllAttended = () =>
-    commit(planStatusChange(unmarkedSessions, "attended"), (change) =>
+    commitChange(planStatusChange(unmarkedSessions, "attended"), (change) =>
       t("unmarked.result", { count: change.sessions.length }),
     );
 

@@ -31,8 +31,8 @@ export function MoreScreen() {
 
   const saveToDirectoryItem: MenuItem = {
     icon: "folder-download-outline",
-    title: t("more.saveToFolder"),
-    subtitle: t("more.saveToFolderHint"),
+    title: t("more.saveToDirectory"),
+    subtitle: t("more.saveToDirectoryHint"),
     onPress: () => exportBackup("directory"),
   };
 

@@ -22,9 +22,9 @@ export function SafetyCopiesScreen() {
   const services = useServices();
   const { showNotice, showPrompt } = useFeedback();
   const runAction = useAction();
-  const { status, safetyCopies, archivedGenerations, reload } =
+  const { status, safetyCopies, archivedGenerations, reloadCopies } =
     useStoredCopies();
-  const importBackup = useBackupImport(reload);
+  const importBackup = useBackupImport(reloadCopies);
 
   async function confirmDeletion(): Promise<boolean> {
     const answer = await showPrompt({
@@ -64,7 +64,7 @@ export function SafetyCopiesScreen() {
       if (answer === "restore") importBackup(readCopy);
       if (answer === "delete" && (await confirmDeletion())) {
         await deleteCopy();
-        reload();
+        reloadCopies();
         showNotice(t("safetyCopies.deleted"));
       }
     });
@@ -78,7 +78,7 @@ export function SafetyCopiesScreen() {
         )}
         {status === "failed" && (
           <EmptyState icon="alert-outline" title={t("safetyCopies.listFailed")}>
-            <Button label={t("common.tryAgain")} onPress={reload} />
+            <Button label={t("common.tryAgain")} onPress={reloadCopies} />
           </EmptyState>
         )}
         {status === "ready" &&

@@ -13,7 +13,7 @@ interface StoredCopies {
 
 const NO_COPIES = { safetyCopies: [], archivedGenerations: [] };
 
-/** Lists the copies on disk, and again whenever `reload` is called. */
+/** Lists the copies on disk, and again whenever `reloadCopies` is called. */
 export function useStoredCopies() {
   const services = useServices();
   const [copies, setCopies] = useState<StoredCopies>({
@@ -21,7 +21,7 @@ export function useStoredCopies() {
     ...NO_COPIES,
   });
 
-  const reload = useCallback(() => {
+  const reloadCopies = useCallback(() => {
     Promise.all([
       listSafetyCopies(services),
       listArchivedGenerations(services),
@@ -32,6 +32,6 @@ export function useStoredCopies() {
     );
   }, [services]);
 
-  useEffect(reload, [reload]);
-  return { ...copies, reload };
+  useEffect(reloadCopies, [reloadCopies]);
+  return { ...copies, reloadCopies };
 }

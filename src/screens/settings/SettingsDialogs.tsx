@@ -21,7 +21,7 @@ export function SessionLengthDialog({
   onClose,
 }: SettingsDialogProps) {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const form = useSchemaForm(() => sessionLengthFormSchema, {
     defaultDurationMin: String(settings.defaultDurationMin),
   });
@@ -29,7 +29,7 @@ export function SessionLengthDialog({
     <FormDialog
       title={t("settings.sessionLength")}
       form={form}
-      onSubmit={(update) => commit(planSettingsChange(update))}
+      onSubmit={(update) => commitChange(planSettingsChange(update))}
       onClose={onClose}
     >
       <TextField
@@ -49,7 +49,7 @@ export function StatementDetailsDialog({
   onClose,
 }: SettingsDialogProps) {
   const { t } = useTranslation();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const form = useSchemaForm(() => statementDetailsFormSchema, {
     tutorName,
     paymentInstructions,
@@ -58,7 +58,7 @@ export function StatementDetailsDialog({
     <FormDialog
       title={t("settings.statementDetails")}
       form={form}
-      onSubmit={(update) => commit(planSettingsChange(update))}
+      onSubmit={(update) => commitChange(planSettingsChange(update))}
       onClose={onClose}
     >
       <TextField

@@ -33,7 +33,7 @@ export function SettingsScreen() {
   const workspace = useWorkspace();
   const settings = useSettings();
   const preferences = usePreferences();
-  const commit = useCommit();
+  const commitChange = useCommit();
   const runAction = useAction();
   const changeCurrency = useCurrencyChange();
   const [openDialog, setOpenDialog] = useState<
@@ -83,7 +83,7 @@ export function SettingsScreen() {
           getOptionLabel={(weekday) => t(`settings.weekday.${weekday}`)}
           value={settings.weekStart}
           onChange={(weekStart) =>
-            runAction(() => commit(planSettingsChange({ weekStart })))
+            runAction(() => commitChange(planSettingsChange({ weekStart })))
           }
         />
         <SectionTitle>{t("settings.display")}</SectionTitle>
