@@ -15,21 +15,19 @@ import { useProgress } from "./useProgress";
 export function useBackupExport() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { showNotice, showPrompt } = useFeedback();
+  const { showNotice, showPrompt, askConfirmation } = useFeedback();
   const runAction = useAction("export");
   const runWithProgress = useProgress();
 
-  async function confirmPhotoOmission(): Promise<boolean> {
-    const answer = await showPrompt({
+  function confirmPhotoOmission(): Promise<boolean> {
+    return askConfirmation({
       title: t("backup.overLimitTitle"),
       paragraphs: [
         t("backup.overLimitMessage", { megabytes: MAX_BACKUP_MEGABYTES }),
       ],
-      choices: [
-        { label: t("backup.omitPhotos"), value: "omit", variant: "primary" },
-      ],
+      confirmLabel: t("backup.omitPhotos"),
+      variant: "primary",
     });
-    return answer === "omit";
   }
 
   return (destination: ExportDestination) =>

@@ -8,18 +8,16 @@ import { useAppNavigation } from "./useAppNavigation";
 /** Returns a function that asks whether to discard unsaved changes. */
 export function useDiscardConfirmation() {
   const { t } = useTranslation();
-  const { showPrompt } = useFeedback();
+  const { askConfirmation } = useFeedback();
 
-  return async (): Promise<boolean> => {
-    const answer = await showPrompt({
+  return (): Promise<boolean> => {
+    return askConfirmation({
       title: t("form.discardTitle"),
       paragraphs: [t("form.discardMessage")],
-      choices: [
-        { label: t("form.discard"), value: "discard", variant: "destructive" },
-      ],
+      confirmLabel: t("form.discard"),
+      variant: "destructive",
       dismissLabel: t("form.keepEditing"),
     });
-    return answer === "discard";
   };
 }
 

@@ -31,7 +31,7 @@ export function useRestoreFlow({
 }: RestoreTarget) {
   const { t } = useTranslation();
   const services = useServices();
-  const { showNotice, showPrompt } = useFeedback();
+  const { showNotice, showPrompt, askConfirmation } = useFeedback();
   const { formatInstant } = useDateLabels();
   const formatCounts = useCountsLabel();
   const getValidationMessage = useValidationMessage();
@@ -63,7 +63,7 @@ export function useRestoreFlow({
     }
   }
 
-  async function confirmReplacement({
+  function confirmReplacement({
     exportedAt,
     dataset,
     damagedPhotoOwners,
@@ -87,18 +87,12 @@ export function useRestoreFlow({
         }),
       );
     }
-    const answer = await showPrompt({
+    return askConfirmation({
       title: t("backup.confirmTitle"),
       paragraphs,
-      choices: [
-        {
-          label: t("backup.replaceAll"),
-          value: "replace",
-          variant: "destructive",
-        },
-      ],
+      confirmLabel: t("backup.replaceAll"),
+      variant: "destructive",
     });
-    return answer === "replace";
   }
 
   return (readBackup: BackupReader = () => pickBackupFile(services)) =>

@@ -26,6 +26,11 @@ interface Prompt<T extends string> {
   dismissLabel?: string;
 }
 
+interface Confirmation extends Omit<Prompt<never>, "choices"> {
+  confirmLabel: string;
+  variant: "primary" | "destructive";
+}
+
 export interface PendingPrompt extends Prompt<string> {
   resolve: (value?: string) => void;
 }
@@ -52,6 +57,22 @@ export function createFeedback() {
 
   const dismissNotice = () => state.setState({ notice: undefined });
 
+  /** Resolves to the value of the chosen button, or undefined if the dialog is dismissed. */
+  function showPrompt<const T extends string>(
+    prompt: Prompt<T>,
+  ): Promise<T | undefined> {
+    state.getState().prompt?.resolve();
+    return new Promise((resolvePromise) => {
+      function resolve(value?: string) {
+        state.setState({ prompt: undefined });
+        resolvePromise(
+          prompt.choices?.find((choice) => choice.value === value)?.value,
+        );
+      }
+      state.setState({ prompt: { ...prompt, resolve } });
+    });
+  }
+
   return {
     state,
 
@@ -67,20 +88,18 @@ export function createFeedback() {
 
     dismissNotice,
 
-    /** Resolves to the value of the chosen button, or undefined if the dialog is dismissed. */
-    showPrompt<const T extends string>(
-      prompt: Prompt<T>,
-    ): Promise<T | undefined> {
-      state.getState().prompt?.resolve();
-      return new Promise((resolvePromise) => {
-        function resolve(value?: string) {
-          state.setState({ prompt: undefined });
-          resolvePromise(
-            prompt.choices?.find((choice) => choice.value === value)?.value,
-          );
-        }
-        state.setState({ prompt: { ...prompt, resolve } });
+    showPrompt,
+
+    async askConfirmation({
+      confirmLabel,
+      variant,
+      ...prompt
+    }: Confirmation): Promise<boolean> {
+      const answer = await showPrompt({
+        ...prompt,
+        choices: [{ label: confirmLabel, value: "confirm", variant }],
       });
+      return answer === "confirm";
     },
 
     setProgress: (progress?: Progress) => state.setState({ progress }),

@@ -37,7 +37,7 @@ describe("accepted files", () => {
       "unknown fields",
       VERSION_1_BACKUP.replaceAll('"id":', '"colour": "red", "id":'),
     ],
-    ["a space in timestamps", VERSION_1_BACKUP.replace(/(\d)T(\d)/g, "$1 $2")],
+    ["a space in timestamps", VERSION_1_BACKUP.replace(/T(?=\d\d:)/g, " ")],
     ["missing notes", VERSION_1_BACKUP.replace(/,\s*"note": ""/g, "")],
     ["empty optional fields", VERSION_1_BACKUP.replaceAll(": null", ': ""')],
   ])("a file with %s equals the clean file", async (_variant, text) => {

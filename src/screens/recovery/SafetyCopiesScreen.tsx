@@ -20,25 +20,19 @@ import { useStoredCopies } from "./useStoredCopies";
 export function SafetyCopiesScreen() {
   const { t } = useTranslation();
   const services = useServices();
-  const { showNotice, showPrompt } = useFeedback();
+  const { showNotice, showPrompt, askConfirmation } = useFeedback();
   const runAction = useAction();
   const { status, safetyCopies, archivedGenerations, reloadCopies } =
     useStoredCopies();
   const importBackup = useBackupImport(reloadCopies);
 
-  async function confirmDeletion(): Promise<boolean> {
-    const answer = await showPrompt({
+  function confirmDeletion(): Promise<boolean> {
+    return askConfirmation({
       title: t("safetyCopies.deleteTitle"),
       paragraphs: [t("safetyCopies.deleteMessage")],
-      choices: [
-        {
-          label: t("safetyCopies.deleteForGood"),
-          value: "delete",
-          variant: "destructive",
-        },
-      ],
+      confirmLabel: t("safetyCopies.deleteForGood"),
+      variant: "destructive",
     });
-    return answer === "delete";
   }
 
   const offerActions = (

@@ -20,7 +20,7 @@ export function useCurrencyChange() {
   const records = useRecords();
   const { region } = useMoney();
   const { formatBalance } = useMoneyLabels();
-  const { showPrompt } = useFeedback();
+  const { askConfirmation } = useFeedback();
   const runAction = useAction();
   const runWithProgress = useProgress();
 
@@ -30,13 +30,13 @@ export function useCurrencyChange() {
       region,
     )(EXAMPLE_MAJOR_UNITS * 10 ** getFractionDigits(currency));
 
-  async function confirmChange(currency: string): Promise<boolean> {
+  function confirmChange(currency: string): Promise<boolean> {
     const formatNewAmount = createAmountFormatter(currency, region);
     const differences = listRoundingDifferences(records, currency).map(
       ({ student, before, after }) =>
         `${getFullName(student)}: ${formatBalance(before)} → ${formatBalance(after, formatNewAmount)}`,
     );
-    const answer = await showPrompt({
+    return askConfirmation({
       title: t("settings.currencyTitle", { currency }),
       paragraphs: [
         t("settings.currencyMessage", {
@@ -47,15 +47,9 @@ export function useCurrencyChange() {
           ? [t("settings.currencyRounding"), ...differences].join("\n")
           : t("settings.currencyNoRounding"),
       ],
-      choices: [
-        {
-          label: t("settings.changeCurrency"),
-          value: "change",
-          variant: "primary",
-        },
-      ],
+      confirmLabel: t("settings.changeCurrency"),
+      variant: "primary",
     });
-    return answer === "change";
   }
 
   return (currency: string) =>
