@@ -10,15 +10,14 @@ export function useDiscardConfirmation() {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
 
-  return (): Promise<boolean> => {
-    return askConfirmation({
+  return (): Promise<boolean> =>
+    askConfirmation({
       title: t("form.discardTitle"),
       paragraphs: [t("form.discardMessage")],
       confirmLabel: t("form.discard"),
       variant: "destructive",
       dismissLabel: t("form.keepEditing"),
     });
-  };
 }
 
 /**
