@@ -23,7 +23,7 @@ const listAddresses = ({ recipients }: RecipientList) =>
 export function useMessaging() {
   const { t } = useTranslation();
   const { messaging } = useServices();
-  const { showNotice, showPrompt } = useFeedback();
+  const { showNotice, showPrompt, askConfirmation } = useFeedback();
   const runAction = useAction("message");
 
   async function composeEmail(
@@ -34,18 +34,13 @@ export function useMessaging() {
     const draft = { ...addressEmail(addresses), ...content };
     if ((await messaging.composeEmail(draft)) === "closed") return;
 
-    const answer = await showPrompt({
+    const isConfirmed = await askConfirmation({
       title: t("messaging.unavailable"),
-      choices: [
-        {
-          label: t("messaging.tryAnotherApp"),
-          value: "mailto",
-          variant: "primary",
-        },
-      ],
+      confirmLabel: t("messaging.tryAnotherApp"),
+      variant: "primary",
     });
     if (
-      answer &&
+      isConfirmed &&
       (await messaging.openMailtoUrl(buildMailtoUrl(draft))) === "unavailable"
     ) {
       showNotice(t("messaging.noMailApp"));

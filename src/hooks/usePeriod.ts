@@ -45,11 +45,12 @@ export function usePeriod(initialKind: PeriodKind) {
     return kind === "year" ? formatDate(date, "year") : formatDateRange(range);
   }
 
+  const label = getLabel();
   return {
     kind,
     range,
-    label: getLabel(),
-    shortLabel: kind === "week" ? formatWeek(range) : getLabel(),
+    label,
+    shortLabel: kind === "week" ? formatWeek(range) : label,
     isValid: range.start <= range.end,
     setKind,
     setCustomRange,

@@ -15,7 +15,7 @@ interface LineChartProps {
   axisMaximum: number;
   /** Evenly spaced, from top to bottom. */
   yLabels: readonly string[];
-  /** For the first and the last value. */
+  /** Evenly spaced, from the first value to the last. */
   xLabels: readonly string[];
   /** The chart's text equivalent. */
   description: string;

@@ -1,4 +1,4 @@
-import type { DateRange } from "../dates/periods";
+import { type DateRange, includesDate } from "../dates/periods";
 import { sumAmounts } from "../money/arithmetic";
 import { compareStrings, listByStudent } from "../records/datedIndex";
 import type { Records } from "../records/records";
@@ -65,7 +65,7 @@ export function buildStatement(
     allLines.filter((line) => line.date < range.start),
   );
   const lines = allLines
-    .filter((line) => line.date >= range.start && line.date <= range.end)
+    .filter((line) => includesDate(range, line.date))
     .sort((left, right) => compareStrings(left.date, right.date));
   return {
     openingBalance,

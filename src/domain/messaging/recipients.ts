@@ -25,7 +25,7 @@ export interface EmailDraft {
 
 function toRecipient(
   student: Student,
-  field: "email" | "parentEmail" | "phone" | "parentPhone",
+  field: "email" | "parentEmail" | "parentPhone",
 ): Recipient | undefined {
   const address = student[field]?.trim();
   return address

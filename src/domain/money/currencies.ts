@@ -31,11 +31,16 @@ export function getFractionDigits(code: string): number {
   return entry.digits;
 }
 
+/** Returns the number of minor units in one major unit. */
+export function getMinorUnitScale(currency: string): number {
+  return 10 ** getFractionDigits(currency);
+}
+
 export function toMajorUnits(amount: number, currency: string): number {
-  return amount / 10 ** getFractionDigits(currency);
+  return amount / getMinorUnitScale(currency);
 }
 
 /** Returns the largest allowed amount, in minor units of `currency`. */
 export function getMaxAmount(currency: string): number {
-  return MAX_AMOUNT_MAJOR_UNITS * 10 ** getFractionDigits(currency);
+  return MAX_AMOUNT_MAJOR_UNITS * getMinorUnitScale(currency);
 }

@@ -1,4 +1,4 @@
-import type { DateRange } from "../dates/periods";
+import { type DateRange, includesDate } from "../dates/periods";
 import type { RecordKey } from "./types";
 
 export interface DatedRecord extends RecordKey {
@@ -113,8 +113,7 @@ export function listInRange<T extends DatedRecord>(
   range: DateRange,
   studentId?: string,
 ): T[] {
-  const isInRange = (record: T) =>
-    record.date >= range.start && record.date <= range.end;
+  const isInRange = (record: T) => includesDate(range, record.date);
   if (studentId) {
     return listByStudent(index, studentId).filter(isInRange);
   }
@@ -129,7 +128,8 @@ export function findRecord<T extends DatedRecord>(
   index: DatedIndex<T>,
   key: RecordKey,
 ): T | undefined {
-  return listByStudent(index, key.studentId).find(
+  // Recent records, which are the ones edited, are at the end of the bucket.
+  return listByStudent(index, key.studentId).findLast(
     (record) => record.id === key.id,
   );
 }

@@ -12,6 +12,7 @@ import {
   RATE_UNITS,
   SESSION_STATUSES,
 } from "./constants";
+import { compareStrings } from "./datedIndex";
 import type { ValidationCode } from "./validationCode";
 
 /** Sets the issue message to `code`, which the interface translates. */
@@ -105,7 +106,7 @@ export const studentSchema = z
         .array(pastRateSchema)
         .transform((rates) =>
           rates.sort((left, right) =>
-            left.lastDate < right.lastDate ? -1 : 1,
+            compareStrings(left.lastDate, right.lastDate),
           ),
         ),
     ),

@@ -1,4 +1,5 @@
 import {
+  countDaysBetween,
   getWeekday,
   HOURS_PER_DAY,
   type LocalDateTime,
@@ -8,7 +9,6 @@ import {
 } from "../dates/localDate";
 import {
   compareChronologically,
-  compareStrings,
   listByStudent,
   listInRange,
 } from "../records/datedIndex";
@@ -93,7 +93,7 @@ export function listOverlappingSessions(
     end: shiftDate(slot.date, 1),
   };
   return listInRange(records.sessions, adjacentDays).filter((session) => {
-    const dayOffset = compareStrings(session.date, slot.date);
+    const dayOffset = countDaysBetween(slot.date, session.date);
     const start =
       dayOffset * HOURS_PER_DAY * MINUTES_PER_HOUR +
       toMinutes(session.startTime);

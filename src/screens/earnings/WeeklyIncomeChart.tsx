@@ -9,7 +9,7 @@ import { Card } from "../../components/layout/Card";
 import { AppText } from "../../components/typography/AppText";
 import { SectionTitle } from "../../components/typography/SectionTitle";
 import { listWeeklyIncome } from "../../domain/earnings/earnings";
-import { getFractionDigits } from "../../domain/money/currencies";
+import { getMinorUnitScale } from "../../domain/money/currencies";
 import { createAmountFormatter } from "../../domain/money/formatAmount";
 import type { Records } from "../../domain/records/records";
 import { useLocale } from "../../provider/LocaleProvider";
@@ -46,7 +46,7 @@ export const WeeklyIncomeChart = memo(function WeeklyIncomeChart({
   const amounts = weeks.map((week) => week.amount);
   const axisMaximum = getAxisMaximum(
     Math.max(...amounts),
-    10 ** getFractionDigits(currency),
+    getMinorUnitScale(currency),
   );
   const labelledIndexes = [0, weekCount / 2, weekCount - 1];
   const valueList = weeks

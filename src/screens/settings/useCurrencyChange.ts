@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { changeCurrency } from "../../actions/currency";
-import { getFractionDigits } from "../../domain/money/currencies";
+import { getMinorUnitScale } from "../../domain/money/currencies";
 import { listRoundingDifferences } from "../../domain/money/currencyChange";
 import { createAmountFormatter } from "../../domain/money/formatAmount";
 import { getFullName } from "../../domain/students/studentQueries";
@@ -28,7 +28,7 @@ export function useCurrencyChange() {
     createAmountFormatter(
       currency,
       region,
-    )(EXAMPLE_MAJOR_UNITS * 10 ** getFractionDigits(currency));
+    )(EXAMPLE_MAJOR_UNITS * getMinorUnitScale(currency));
 
   function confirmChange(currency: string): Promise<boolean> {
     const formatNewAmount = createAmountFormatter(currency, region);

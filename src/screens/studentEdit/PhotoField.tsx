@@ -29,7 +29,7 @@ export const PhotoField = memo(function PhotoField({
 }: PhotoFieldProps) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { showPrompt } = useFeedback();
+  const { showPrompt, askConfirmation } = useFeedback();
   const runAction = useAction("photo");
   const {
     field: { value: photo, onChange },
@@ -42,19 +42,14 @@ export const PhotoField = memo(function PhotoField({
       : undefined;
 
   async function explainDeniedPermission() {
-    const answer = await showPrompt({
+    const isConfirmed = await askConfirmation({
       title: t("photo.deniedTitle"),
       paragraphs: [t("photo.deniedMessage")],
-      choices: [
-        {
-          label: t("photo.openSettings"),
-          value: "settings",
-          variant: "primary",
-        },
-      ],
+      confirmLabel: t("photo.openSettings"),
+      variant: "primary",
       dismissLabel: t("photo.notNow"),
     });
-    if (answer) await workspace.services.system.openSettings();
+    if (isConfirmed) await workspace.services.system.openSettings();
   }
 
   const choosePhoto = (source: ImageSource) =>
